@@ -1,0 +1,10 @@
+export function createFakeCrashReporter() {
+  const recordedErrors = [];
+  return {
+    recordError(error, attributes = {}) {
+      recordedErrors.push({ error, attributes });
+    },
+
+    recordedErrors,
+  };
+}

@@ -1,0 +1,10 @@
+export function createFakeSplashScreen() {
+  const splashScreen = {
+    hide() {
+      splashScreen.isHidden = true;
+    },
+
+    isHidden: false,
+  };
+  return splashScreen;
+}
