@@ -1,0 +1,8 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useTheme } from '../context/ThemeContext';
+
+/** Decorative Ionicons glyph; the enclosing control carries the label. `color` is a key of `theme.colors`. */
+export function Icon({ name, size = 20, color = 'text', style }) {
+  const { colors } = useTheme();
+  return <Ionicons name={name} size={size} color={colors[color]} style={style} aria-hidden />;
+}

@@ -1,0 +1,112 @@
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING, TONES } from '../constants/theme';
+import { useTheme } from '../context/ThemeContext';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+
+const KIND_DEFAULTS = {
+  empty: { icon: 'bicycle', tone: 'accent' },
+  error: {
+    icon: 'alert',
+    tone: 'danger',
+    title: "That didn't load",
+    message: 'Check your connection and try again.',
+    actionLabel: 'Try again',
+  },
+  offline: {
+    icon: 'cloud-offline',
+    tone: 'warning',
+    title: "You're offline",
+    message: "This will load as soon as you're back online.",
+    actionLabel: 'Try again',
+  },
+};
+
+// Ordered from the icon outwards; the left side mirrors the right.
+const SIDE_BARS = [
+  { height: 48, opacity: 0.5 },
+  { height: 26, opacity: 0.34 },
+  { height: 34, opacity: 0.22 },
+  { height: 14, opacity: 0.14 },
+];
+
+function StateIllustration({ icon, tone }) {
+  const { colors } = useTheme();
+  const { foreground, background } = TONES[tone];
+  const bars = SIDE_BARS.map((bar) => (
+    <View key={bar.height} style={[styles.bar, bar, { backgroundColor: colors[foreground] }]} />
+  ));
+  return (
+    <View aria-hidden style={styles.illustration}>
+      {[...bars].reverse()}
+      <View style={[styles.disc, { backgroundColor: colors[background] }]}>
+        <Icon name={icon} size={36} color={foreground} />
+      </View>
+      {bars}
+    </View>
+  );
+}
+
+/** An empty, error or offline state, centred in the free space. `kind` supplies defaults for omitted props. */
+export function StateView({
+  kind = 'empty',
+  icon,
+  tone,
+  title,
+  message,
+  actionLabel,
+  onAction,
+  isActionLoading,
+  children,
+  style,
+}) {
+  const defaults = KIND_DEFAULTS[kind];
+  const messageText = message ?? defaults.message;
+  return (
+    <View style={[styles.container, style]}>
+      <StateIllustration icon={icon ?? defaults.icon} tone={tone ?? defaults.tone} />
+      <AppText role="heading" variant="subtitle" align="center" style={styles.text}>
+        {title ?? defaults.title}
+      </AppText>
+      {messageText ? (
+        <AppText color="textSecondary" align="center" style={styles.text}>
+          {messageText}
+        </AppText>
+      ) : null}
+      {onAction ? (
+        <Button
+          label={actionLabel ?? defaults.actionLabel}
+          size="medium"
+          loading={isActionLoading}
+          onPress={() => onAction()}
+          style={styles.action}
+        />
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xl,
+  },
+  illustration: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: SPACING.md },
+  disc: {
+    width: 80,
+    height: 80,
+    marginHorizontal: SPACING.xs,
+    borderRadius: RADIUS.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  bar: { width: 8, borderRadius: RADIUS.pill },
+  text: { maxWidth: 300 },
+  action: { marginTop: SPACING.md, paddingHorizontal: SPACING.xl },
+});
