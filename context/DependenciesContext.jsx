@@ -1,0 +1,16 @@
+import { createContext, useContext } from 'react';
+
+const DependenciesContext = createContext(null);
+
+export function DependenciesProvider({ dependencies, children }) {
+  return <DependenciesContext.Provider value={dependencies}>{children}</DependenciesContext.Provider>;
+}
+
+/** Returns the object that `createDependencies` built: `{ services, apiClient, sessionStore, ... }`. */
+export function useDependencies() {
+  const dependencies = useContext(DependenciesContext);
+  if (!dependencies) {
+    throw new Error('useDependencies must be called inside a DependenciesProvider.');
+  }
+  return dependencies;
+}

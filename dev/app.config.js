@@ -1,0 +1,9 @@
+// The dev entry only serves JavaScript: native settings come from the installed development build.
+module.exports = {
+  name: 'Pedalume',
+  slug: 'pedalume',
+  scheme: 'pedalume',
+  platforms: ['ios', 'android', 'web'],
+  userInterfaceStyle: 'automatic',
+  web: { output: 'single' },
+};

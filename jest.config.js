@@ -1,0 +1,31 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const sharedConfig = {
+  resolver: 'react-native-worklets/jest/resolver.js',
+  modulePathIgnorePatterns: ['<rootDir>/(server|e2e|dist)/', '<rootDir>/dev/package.json'],
+  // ky is published only as ES modules, so it joins the packages that Babel transforms.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(ky/|')),
+  setupFilesAfterEnv: ['<rootDir>/test/setUpStorage.js'],
+};
+
+function createComponentProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.jsx'],
+    testEnvironment: '<rootDir>/test/CanvasKitEnvironment.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/react-native-skia/jestSetup.js'],
+    setupFilesAfterEnv: [...sharedConfig.setupFilesAfterEnv, '<rootDir>/test/setUpComponents.js'],
+  };
+}
+
+module.exports = {
+  // The first test of a file also pays for Babel's transform of React Native on a cold cache.
+  testTimeout: 60_000,
+  projects: [
+    { ...sharedConfig, displayName: 'logic', preset: 'jest-expo/ios', testMatch: ['**/*.test.js'] },
+    createComponentProject('ios'),
+    createComponentProject('android'),
+  ],
+};
