@@ -1,0 +1,24 @@
+-- These tables take one row per rider per second, so they have no foreign keys: ingest checks the booking
+-- under the class's lock, and erasure deletes a member's rows explicitly.
+CREATE TABLE live_samples (
+  class_id uuid NOT NULL,
+  member_id uuid NOT NULL,
+  t integer NOT NULL CHECK (t >= 0),
+  hr smallint,
+  power_w smallint,
+  cadence_rpm smallint,
+  speed_kmh double precision,
+  distance_km double precision,
+  calories double precision,
+  energy double precision NOT NULL,
+  received_at timestamptz NOT NULL,
+  PRIMARY KEY (class_id, member_id, t)
+);
+
+CREATE TABLE strap_samples (
+  class_id uuid NOT NULL,
+  member_id uuid NOT NULL,
+  t integer NOT NULL CHECK (t >= 0),
+  hr smallint NOT NULL,
+  PRIMARY KEY (class_id, member_id, t)
+);

@@ -1,0 +1,3 @@
+export function createAccountJobs() {
+  return { tasks: {}, cronItems: [] };
+}

@@ -1,0 +1,3 @@
+export function createResultJobs() {
+  return { tasks: {}, cronItems: [] };
+}

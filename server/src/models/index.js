@@ -1,0 +1,13 @@
+export { Booking } from './Booking.js';
+export { ClassSession } from './ClassSession.js';
+export { Credential } from './Credential.js';
+export { Instructor } from './Instructor.js';
+export { Member } from './Member.js';
+export { MemberPhoto } from './MemberPhoto.js';
+export { Milestone } from './Milestone.js';
+export { Notification } from './Notification.js';
+export { PasswordReset } from './PasswordReset.js';
+export { PrivacySettings } from './PrivacySettings.js';
+export { Session } from './Session.js';
+export { SessionResult } from './SessionResult.js';
+export { Studio } from './Studio.js';

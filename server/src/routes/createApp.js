@@ -1,0 +1,66 @@
+import express from 'express';
+import { middleware as createValidator } from 'express-openapi-validator';
+import helmet from 'helmet';
+import { pinoHttp } from 'pino-http';
+import { CONTRACT_PATH, contractFormats } from '../utils/contract.js';
+import { createAccountRouters } from './accountRouters.js';
+import { createBookingRouters } from './bookingRouters.js';
+import { createHealthRouter } from './health.js';
+import { createLiveRouters } from './liveRouters.js';
+import { authenticateMember, authenticateStudio } from './middleware/authenticate.js';
+import { createErrorHandler } from './middleware/handleError.js';
+import { normalizeInput } from './middleware/normalizeInput.js';
+import { createResultRouters } from './resultRouters.js';
+
+const MEMBER_PATHS = ['/auth/logout', '/me', '/studios', '/classes', '/bookings', '/results'];
+
+function setCommonHeaders(request, response, next) {
+  response.setHeader('X-Server-Time', new Date().toISOString());
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+}
+
+// Headers and query strings carry tokens, so neither is logged.
+function createRequestLogger(logger) {
+  return pinoHttp({
+    logger,
+    wrapSerializers: false,
+    serializers: {
+      req: (request) => ({ method: request.method, path: request.originalUrl.split('?')[0] }),
+      res: (response) => ({ status: response.statusCode }),
+    },
+  });
+}
+
+export function createApp(dependencies) {
+  const { config, logger, extraMiddleware = [], validateResponses = false } = dependencies;
+  const app = express();
+  app.set('trust proxy', config.trustedProxies);
+  app.set('etag', false);
+
+  app.use(createRequestLogger(logger), helmet(), setCommonHeaders, ...extraMiddleware);
+  app.use('/studio', authenticateStudio, express.json({ limit: '2mb' }));
+  app.use(MEMBER_PATHS, authenticateMember);
+  app.use('/me/photo', express.raw({ type: 'image/jpeg', limit: '5mb' }));
+  app.use('/auth/reset', express.urlencoded({ limit: '10kb' }));
+  app.use(express.json({ limit: '100kb' }), normalizeInput);
+  app.use(
+    createValidator({
+      apiSpec: CONTRACT_PATH,
+      formats: contractFormats,
+      fileUploader: false,
+      validateSecurity: false,
+      validateResponses,
+    }),
+  );
+
+  app.use(
+    createHealthRouter(),
+    createLiveRouters(dependencies),
+    createBookingRouters(dependencies),
+    createResultRouters(dependencies),
+    createAccountRouters(dependencies),
+  );
+  app.use(createErrorHandler(logger));
+  return app;
+}

@@ -1,0 +1,3 @@
+export function createPushSender() {
+  return { close: async () => {} };
+}
