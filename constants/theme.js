@@ -8,6 +8,7 @@ export const LAYOUT = {
   cardPadding: 14,
   cardGap: SPACING.sm,
   controlHeight: 52,
+  bannerHeight: 44,
   tabBarHeight: 60,
 };
 

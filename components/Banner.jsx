@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { LAYOUT, RADIUS, SPACING, TONES } from '../constants/theme';
+import { useTheme } from '../context/ThemeContext';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { PressableScale } from './PressableScale';
+
+/** An inline status. Without `message` or an action it is one line, of at least `LAYOUT.bannerHeight`. */
+export function Banner({ tone = 'accent', icon, title, message, detail, actionLabel, onAction, style }) {
+  const { colors } = useTheme();
+  const { foreground, background } = TONES[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      style={[styles.banner, { backgroundColor: colors[background] }, style]}
+    >
+      {icon ? <Icon name={icon} size={18} color={foreground} /> : null}
+      <View aria-live="polite" style={styles.texts}>
+        <AppText variant="callout" weight="semibold" color={foreground} compact>
+          {title}
+        </AppText>
+        {message ? <AppText variant="footnote">{message}</AppText> : null}
+      </View>
+      {detail ? (
+        <AppText variant="callout" weight="semibold" color={foreground} tabular compact>
+          {detail}
+        </AppText>
+      ) : null}
+      {onAction ? (
+        <PressableScale onPress={() => onAction()} style={styles.action}>
+          <AppText variant="callout" weight="bold" compact>
+            {actionLabel}
+          </AppText>
+        </PressableScale>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: LAYOUT.bannerHeight,
+    paddingHorizontal: LAYOUT.cardPadding,
+    borderRadius: RADIUS.card,
+  },
+  texts: { flex: 1, gap: SPACING.xxs, paddingVertical: 10 },
+  action: {
+    minHeight: LAYOUT.touchTarget,
+    minWidth: LAYOUT.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../constants/theme';
+import { AppText } from './AppText';
+
+const UNIT_VARIANTS = {
+  hero: 'subtitle',
+  display: 'body',
+  largeTitle: 'body',
+  metric: 'body',
+  title: 'callout',
+};
+
+/** A number in tabular numerals with its unit on the same baseline. A null `value` shows a dash. */
+export function MetricValue({
+  value,
+  unit,
+  variant = 'subtitle',
+  color = 'text',
+  unitColor = 'textSecondary',
+  style,
+}) {
+  const hasValue = value !== null && value !== undefined;
+  return (
+    <View style={[styles.row, style]}>
+      <AppText
+        variant={variant}
+        color={hasValue ? color : 'textSecondary'}
+        tabular
+        compact
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.value}
+      >
+        {hasValue ? value : '—'}
+      </AppText>
+      {unit ? (
+        <AppText variant={UNIT_VARIANTS[variant] ?? 'caption'} weight="regular" color={unitColor} compact>
+          {unit}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
+  value: { flexShrink: 1 },
+});
