@@ -6,17 +6,11 @@ const ACCENT_COLOR = '#5AA9FF';
 const APPLICATION_ID = process.env.APPLICATION_ID || 'com.pedalume.app';
 
 const apiUrl = process.env.API_URL?.trim().replace(/\/+$/, '');
+const isHttpsUrl = URL.canParse(apiUrl) && apiUrl.startsWith('https://');
 
-/**
- * Expo sets NODE_ENV to "production" whenever it creates a release bundle, in Xcode and Gradle too.
- * This is a plugin so that the dev project, which inherits no plugins, can export its preview.
- */
-function withApiUrlCheck(config) {
-  const isHttpsUrl = URL.canParse(apiUrl) && apiUrl.startsWith('https://');
-  if (process.env.NODE_ENV === 'production' && !isHttpsUrl) {
-    throw new Error(`A release needs API_URL to be an https:// address; received ${JSON.stringify(apiUrl)}`);
-  }
-  return config;
+// Expo sets NODE_ENV to "production" whenever it creates a release bundle, in Xcode and Gradle too.
+if (process.env.NODE_ENV === 'production' && !isHttpsUrl) {
+  throw new Error(`A release needs API_URL to be an https:// address; received ${JSON.stringify(apiUrl)}`);
 }
 
 const firebasePlugins = [
@@ -41,6 +35,8 @@ module.exports = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     googleServicesFile: iosConfigFile,
+    // Plain HTTP reaches only the local network, where the development server is.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -64,7 +60,6 @@ module.exports = {
     ],
   },
   plugins: [
-    withApiUrlCheck,
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
@@ -78,6 +73,9 @@ module.exports = {
       'expo-calendar',
       {
         calendarPermission: 'Pedalume adds the classes you choose to your calendar.',
+        // Only iOS 16 needs access for the add-event dialog; this pair omits both of iOS 17's keys.
+        writeOnlyAccess: true,
+        writeOnlyCalendarPermission: false,
         remindersPermission: false,
       },
     ],
