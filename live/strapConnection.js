@@ -121,8 +121,14 @@ export function createStrapConnection({
     if (linkStatus === 'signalLost') publishHeartRate(null);
 
     if (linkStatus === 'connected' || wasConnected) savePairedSensor(getTargetSensor());
-    else if (state.pairingSensor) setScanStatus('pairingFailed', { pairingSensor: null });
+    else if (state.pairingSensor) handlePairingFailure();
     else update();
+  }
+
+  function handlePairingFailure() {
+    // After `stopScan` nothing would clear 'pairingFailed', and it would hide the previous strap's status.
+    const isScanStopped = state.discoveredSensors.length === 0;
+    setScanStatus(isScanStopped ? null : 'pairingFailed', { pairingSensor: null });
   }
 
   function applyPermission(isGranted) {

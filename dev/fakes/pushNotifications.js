@@ -14,6 +14,7 @@ export function createFakePushNotifications({ keyValueStorage, platform }) {
   const taps = createEmitter();
   const arrivals = createEmitter();
   let promptResult = 'granted';
+  let coldStartDelivery = null;
 
   const getPermission = async () => (await keyValueStorage.getItem(PERMISSION_KEY)) ?? 'undetermined';
   const setPermission = (permission) => keyValueStorage.setItem(PERMISSION_KEY, permission);
@@ -43,7 +44,7 @@ export function createFakePushNotifications({ keyValueStorage, platform }) {
     },
     subscribeToTokenChanges: tokenChanges.subscribe,
     subscribeToTaps(listener) {
-      deliverColdStartTap();
+      coldStartDelivery ??= deliverColdStartTap();
       return taps.subscribe(listener);
     },
     subscribeToArrivals: arrivals.subscribe,
