@@ -72,7 +72,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 10,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.tile - TRACK_INSET,
   },
   selected: { ...shadows.card, backgroundColor: colors.selected },

@@ -98,8 +98,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   indicator: { width: 36, height: 5, marginTop: 10, marginBottom: SPACING.xs, backgroundColor: colors.muted },
   frame: { flexShrink: 1 },
   scroll: { flexGrow: 0 },
-  content: { gap: SPACING.lg, padding: LAYOUT.screenPadding, paddingTop: SPACING.md },
+  content: { gap: SPACING.lg, paddingHorizontal: LAYOUT.screenPadding, paddingVertical: SPACING.md },
   heading: { gap: SPACING.xxs },
   message: { marginTop: SPACING.xs, paddingHorizontal: SPACING.sm },
-  footer: { gap: SPACING.sm, paddingHorizontal: LAYOUT.screenPadding, paddingBottom: SPACING.md },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: LAYOUT.screenPadding,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
 }));

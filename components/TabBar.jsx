@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 
 const ICON_SIZE = 24;
-const FADE_HEIGHT = 20;
+const FADE_HEIGHT = SPACING.md;
 
 /** Distance from the bottom edge of the window to the top edge of the tab bar. */
 export function useTabBarTop() {

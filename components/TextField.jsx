@@ -131,9 +131,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontFamily: FONT_FAMILIES.regular,
     fontSize: TYPE_SCALE.rowTitle.fontSize,
     color: colors.text,
-    // The box's border is the focus indicator.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   icon: { marginLeft: SPACING.md, marginRight: -SPACING.xs },
   unit: { marginRight: SPACING.md },
