@@ -1,5 +1,6 @@
 import { QueryTypes, Sequelize } from 'sequelize';
 import * as models from '../models/index.js';
+import { closeLivePool, openLivePool } from './livePool.js';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
@@ -16,7 +17,7 @@ export class DatabaseUnreachableError extends Error {
   }
 }
 
-/** Opens the process's connection pool and binds the models to it. */
+/** Opens the process's connection pools and binds the models to Sequelize's. */
 export async function connectDatabase(databaseUrl, { poolSize = 10 } = {}) {
   sequelize = new Sequelize(databaseUrl, {
     logging: false,
@@ -32,10 +33,11 @@ export async function connectDatabase(databaseUrl, { poolSize = 10 } = {}) {
     await sequelize.close();
     throw new DatabaseUnreachableError(databaseUrl, error);
   }
+  openLivePool(databaseUrl);
 }
 
 export function disconnectDatabase() {
-  return sequelize.close();
+  return Promise.all([sequelize.close(), closeLivePool()]);
 }
 
 export function getSequelize() {

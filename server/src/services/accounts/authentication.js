@@ -1,5 +1,12 @@
+import { runLiveStatement } from '../../database/livePool.js';
 import { Member, Session, Studio } from '../../models/index.js';
 import { generateToken, hashToken } from '../../utils/tokens.js';
+
+const SELECT_STUDIO_BY_API_KEY = {
+  name: 'selectStudioByApiKey',
+  text: `SELECT id, name, city, timezone, has_numbered_bikes AS "hasNumberedBikes"
+         FROM studios WHERE api_key_hash = $1`,
+};
 
 /** Returns the new session's token, which is stored only as a hash. */
 export async function createSession(member, transaction) {
@@ -16,6 +23,8 @@ export function findSessionByToken(token) {
   });
 }
 
-export function findStudioByApiKey(apiKey) {
-  return Studio.findOne({ where: { apiKeyHash: hashToken(apiKey) } });
+/** Runs on the live pool, since every sample batch waits for it. */
+export async function findStudioByApiKey(apiKey) {
+  const [row] = await runLiveStatement(SELECT_STUDIO_BY_API_KEY, [hashToken(apiKey)]);
+  return row ? Studio.build(row, { isNewRecord: false, raw: true }) : null;
 }
