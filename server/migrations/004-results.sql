@@ -29,7 +29,40 @@ CREATE TABLE session_results (
   UNIQUE (class_id, member_id)
 );
 CREATE INDEX session_results_history ON session_results (member_id, date DESC, id DESC);
-CREATE INDEX session_results_studio_month ON session_results (studio_id, local_date);
+-- A member's rows are scattered over the table, so these two cover the aggregates that read all of them.
+CREATE INDEX session_results_totals ON session_results (member_id, local_date)
+  INCLUDE (energy, avg_power_w, power_seconds, instructor_id);
+CREATE INDEX session_results_bests ON session_results (member_id, class_type, energy DESC, date, class_id)
+  INCLUDE (id, local_date) WHERE has_bike_data AND NOT is_excluded_from_bests;
+CREATE INDEX session_results_studio_month ON session_results (studio_id, local_date)
+  INCLUDE (member_id, energy) WHERE has_bike_data;
+
+-- Each array holds one element per second from t = 0, NULL where there is no reading.
+CREATE TABLE ride_series (
+  result_id uuid PRIMARY KEY REFERENCES session_results ON DELETE CASCADE,
+  -- Not NULL for exactly the seconds that have a studio sample.
+  energy double precision[] NOT NULL,
+  power_w smallint[] NOT NULL,
+  cadence_rpm smallint[] NOT NULL,
+  speed_kmh double precision[] NOT NULL,
+  distance_km double precision[] NOT NULL,
+  studio_hr smallint[] NOT NULL,
+  strap_hr smallint[] NOT NULL,
+  -- The highest of the studio's cumulative values.
+  studio_calories double precision
+);
+
+-- Apart from session_results, because a studio may publish before the finish or before a late check-in.
+CREATE TABLE published_totals (
+  class_id uuid NOT NULL REFERENCES class_sessions,
+  member_id uuid NOT NULL REFERENCES members ON DELETE CASCADE,
+  energy double precision NOT NULL CHECK (energy >= 0),
+  distance_km double precision,
+  calories double precision,
+  avg_power_w double precision,
+  PRIMARY KEY (class_id, member_id)
+);
+CREATE INDEX published_totals_member ON published_totals (member_id);
 
 CREATE TABLE milestones (
   id uuid PRIMARY KEY,

@@ -34,9 +34,10 @@ export class SessionResult extends Model {
     );
   }
 
-  static associate({ ClassSession, Instructor, Member }) {
+  static associate({ ClassSession, Instructor, Member, RideSeries }) {
     this.belongsTo(ClassSession, { as: 'classSession', foreignKey: 'classId' });
     this.belongsTo(Member, { as: 'member', foreignKey: 'memberId' });
     this.belongsTo(Instructor, { as: 'instructor', foreignKey: 'instructorId' });
+    this.hasOne(RideSeries, { as: 'series', foreignKey: 'resultId' });
   }
 }

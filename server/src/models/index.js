@@ -8,6 +8,8 @@ export { Milestone } from './Milestone.js';
 export { Notification } from './Notification.js';
 export { PasswordReset } from './PasswordReset.js';
 export { PrivacySettings } from './PrivacySettings.js';
+export { PublishedTotals } from './PublishedTotals.js';
+export { RideSeries } from './RideSeries.js';
 export { Session } from './Session.js';
 export { SessionResult } from './SessionResult.js';
 export { Studio } from './Studio.js';

@@ -16,3 +16,14 @@ export function getZoneThresholds(maxHr) {
   if (maxHr === null) return null;
   return ZONE_START_PERCENTAGES.map((percentage) => Math.ceil((maxHr * percentage) / 100));
 }
+
+/** Returns how many of the per-second `readings` fall in each of the five zones; all zero when `maxHr` is null. */
+export function countZoneSeconds(readings, maxHr) {
+  const zoneSeconds = [0, 0, 0, 0, 0];
+  const thresholds = getZoneThresholds(maxHr);
+  if (thresholds === null) return zoneSeconds;
+  for (const hr of readings) {
+    if (hr !== null) zoneSeconds[thresholds.findLastIndex((threshold) => hr >= threshold) + 1] += 1;
+  }
+  return zoneSeconds;
+}
