@@ -28,6 +28,22 @@
       * {
         scrollbar-width: none;
       }
+      /* react-native-web ignores thumbColor on a checked Switch and draws a thinner track than a phone does. */
+      div:has(> input[role='switch']) {
+        width: 48px !important;
+        height: 28px !important;
+      }
+      div:has(> input[role='switch']) > div:nth-of-type(1) {
+        height: 100%;
+        border-radius: 14px !important;
+      }
+      div:has(> input[role='switch']) > div:nth-of-type(2) {
+        margin: 4px 0 0 4px !important;
+        background-color: #fff !important;
+      }
+      div:has(> input[role='switch']:checked) > div:nth-of-type(2) {
+        margin-left: -24px !important;
+      }
     </style>
     <script src="/canvaskit/canvaskit.js"></script>
   </head>
