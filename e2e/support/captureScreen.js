@@ -1,0 +1,45 @@
+import { mkdir } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+
+const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
+const SETTLE_DELAY_MS = 600;
+
+// The last variant is the default one, so the page ends as it began.
+const VARIANTS = [
+  { colorScheme: 'light', width: 360, height: 640 },
+  { colorScheme: 'dark', width: 360, height: 640 },
+  { colorScheme: 'light', width: 390, height: 844 },
+  { colorScheme: 'dark', width: 390, height: 844 },
+];
+
+async function writeContactSheet(page, name, images) {
+  const sheetContext = await page
+    .context()
+    .browser()
+    .newContext({ viewport: { width: 1560, height: 868 }, deviceScaleFactor: 1 });
+  const sheetPage = await sheetContext.newPage();
+  const imageTags = images.map(
+    ({ png, width }) => `<img width="${width}" src="data:image/png;base64,${png.toString('base64')}">`,
+  );
+  await sheetPage.setContent(
+    `<body style="margin:12px;display:flex;gap:12px;align-items:start;background:#666">${imageTags.join('')}</body>`,
+  );
+  await sheetPage.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.png` });
+  await sheetContext.close();
+}
+
+/** Saves the current state in both themes and sizes under screenshots/variants/, and all four side by side as screenshots/NAME.png. */
+export async function captureScreen(page, name) {
+  await mkdir(`${OUTPUT_DIRECTORY}/variants`, { recursive: true });
+  const images = [];
+  for (const { colorScheme, width, height } of VARIANTS) {
+    await page.setViewportSize({ width, height });
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+    const png = await page.screenshot({
+      path: `${OUTPUT_DIRECTORY}/variants/${name}-${colorScheme}-${width}.png`,
+    });
+    images.unshift({ png, width });
+  }
+  await writeContactSheet(page, name, images);
+}
