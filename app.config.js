@@ -3,14 +3,17 @@ const { version } = require('./package.json');
 
 const BACKGROUND_COLOR = '#0B0E12';
 const ACCENT_COLOR = '#5AA9FF';
-const APPLICATION_ID = process.env.APPLICATION_ID || 'com.pedalume.app';
 
-const apiUrl = process.env.API_URL?.trim().replace(/\/+$/, '');
-const isHttpsUrl = URL.canParse(apiUrl) && apiUrl.startsWith('https://');
+const readApplicationId = () => process.env.APPLICATION_ID || 'com.pedalume.app';
 
-// Expo sets NODE_ENV to "production" whenever it creates a release bundle, in Xcode and Gradle too.
-if (process.env.NODE_ENV === 'production' && !isHttpsUrl) {
-  throw new Error(`A release needs API_URL to be an https:// address; received ${JSON.stringify(apiUrl)}`);
+function readApiUrl() {
+  const apiUrl = process.env.API_URL?.trim().replace(/\/+$/, '');
+  const isHttpsUrl = URL.canParse(apiUrl) && apiUrl.startsWith('https://');
+  // Expo sets NODE_ENV to "production" whenever it creates a release bundle, in Xcode and Gradle too.
+  if (process.env.NODE_ENV === 'production' && !isHttpsUrl) {
+    throw new Error(`A release needs API_URL to be an https:// address; received ${JSON.stringify(apiUrl)}`);
+  }
+  return apiUrl;
 }
 
 const firebasePlugins = [
@@ -22,7 +25,8 @@ const firebasePlugins = [
   ],
 ];
 
-module.exports = {
+// A function, because Expo caches this module before it sets NODE_ENV and loads .env.
+module.exports = () => ({
   name: 'Pedalume',
   slug: 'pedalume',
   scheme: 'pedalume',
@@ -33,14 +37,14 @@ module.exports = {
   icon: './assets/icon.png',
   backgroundColor: BACKGROUND_COLOR,
   ios: {
-    bundleIdentifier: APPLICATION_ID,
+    bundleIdentifier: readApplicationId(),
     googleServicesFile: iosConfigFile,
     // Plain HTTP reaches only the local network, where the development server is.
     infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
     config: { usesNonExemptEncryption: false },
   },
   android: {
-    package: APPLICATION_ID,
+    package: readApplicationId(),
     googleServicesFile: androidConfigFile,
     // The cache and the sample queue hold health values.
     allowBackup: false,
@@ -98,5 +102,5 @@ module.exports = {
     ],
     ...(isCrashlyticsEnabled ? firebasePlugins : []),
   ],
-  extra: { apiUrl, isCrashlyticsEnabled },
-};
+  extra: { apiUrl: readApiUrl(), isCrashlyticsEnabled },
+});

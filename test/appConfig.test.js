@@ -1,17 +1,18 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
+
+import createAppConfig from '../app.config';
 
 function loadAppConfig(environment) {
-  let config;
-  const replacedEnvironment = jest.replaceProperty(process, 'env', environment);
-  try {
-    jest.isolateModules(() => {
-      config = require('../app.config');
-    });
-  } finally {
-    replacedEnvironment.restore();
-  }
-  return config;
+  jest.replaceProperty(process, 'env', environment);
+  return createAppConfig();
 }
+
+function runExpo(commandArguments, environment) {
+  const env = { ...process.env, EXPO_NO_TELEMETRY: '1', ...environment };
+  return spawnSync('npx', ['expo', ...commandArguments], { env, encoding: 'utf8' });
+}
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('API_URL', () => {
   it.each([undefined, '', 'http://api.example.com', 'api.example.com', 'https://'])(
@@ -20,6 +21,15 @@ describe('API_URL', () => {
       expect(() => loadAppConfig({ NODE_ENV: 'production', API_URL: apiUrl })).toThrow('https:// address');
     },
   );
+
+  it('fails expo export when it is plain HTTP', () => {
+    const { status, stderr } = runExpo(['export', '--platform', 'ios'], {
+      API_URL: 'http://api.example.com',
+    });
+
+    expect(status).toBe(1);
+    expect(stderr).toContain('https:// address');
+  });
 
   it('reaches the app without a trailing slash', () => {
     const config = loadAppConfig({ NODE_ENV: 'production', API_URL: 'https://api.example.com/' });
@@ -39,10 +49,8 @@ describe('native configuration', () => {
   let manifest;
 
   beforeAll(() => {
-    const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
-      env: { ...process.env, EXPO_NO_TELEMETRY: '1' },
-    });
-    const { ios, android } = JSON.parse(output)._internal.modResults;
+    const { stdout } = runExpo(['config', '--type', 'introspect', '--json']);
+    const { ios, android } = JSON.parse(stdout)._internal.modResults;
     infoPlist = ios.infoPlist;
     manifest = android.manifest.manifest;
   });
