@@ -59,8 +59,10 @@ CREATE TABLE sessions (
 CREATE INDEX sessions_member ON sessions (member_id);
 
 CREATE TABLE password_resets (
-  token_hash text PRIMARY KEY,
+  id uuid PRIMARY KEY,
   member_id uuid NOT NULL REFERENCES members ON DELETE CASCADE,
+  -- Null until the job that sends the mail has generated the token.
+  token_hash text UNIQUE,
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX password_resets_member ON password_resets (member_id);

@@ -4,11 +4,16 @@ export class PasswordReset extends Model {
   static initialize(sequelize) {
     this.init(
       {
-        tokenHash: { type: DataTypes.TEXT, primaryKey: true },
+        id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
         memberId: DataTypes.UUID,
+        tokenHash: DataTypes.TEXT,
         expiresAt: DataTypes.DATE,
       },
       { sequelize, tableName: 'password_resets' },
     );
+  }
+
+  static associate({ Member }) {
+    this.belongsTo(Member, { as: 'member', foreignKey: 'memberId' });
   }
 }

@@ -1,15 +1,8 @@
+import { isHidden, isPhotoVisible } from '../utils/visibility.js';
 import { serializePhotoUrl, serializeTimestamp } from './values.js';
 
 // Everything that one member or the studio's screen learns about another member passes through this module.
 // A `rider` is `{ entryId, rank, energy, member }`, with `member.privacy` loaded.
-
-function isHidden(privacy) {
-  return privacy.incognito || !privacy.showOnLeaderboard;
-}
-
-export function isPhotoVisible(privacy) {
-  return !isHidden(privacy) && privacy.showPhoto;
-}
 
 function getLabel(member) {
   if (isHidden(member.privacy)) return 'Incognito';

@@ -1,4 +1,8 @@
-import { findSessionByToken, findStudioByApiKey } from '../../services/accounts/authentication.js';
+import {
+  findSessionByToken,
+  findStudioByApiKey,
+  InvalidTokenError,
+} from '../../services/accounts/authentication.js';
 import { UnauthorizedError } from '../../utils/errors.js';
 
 // These replace the OpenAPI validator's security handlers, which report a database failure as 401
@@ -12,7 +16,7 @@ function getBearerToken(request) {
 export async function authenticateMember(request, response, next) {
   const token = getBearerToken(request);
   const session = token && (await findSessionByToken(token));
-  if (!session) throw new UnauthorizedError('invalid_token', 'Please sign in again.');
+  if (!session) throw new InvalidTokenError();
   request.session = session;
   request.member = session.member;
   next();

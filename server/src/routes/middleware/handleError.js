@@ -1,4 +1,5 @@
 import { ConnectionError } from 'sequelize';
+import { RateLimitError } from '../../services/accounts/rateLimits.js';
 import { ApiError, InvalidInputError } from '../../utils/errors.js';
 
 const MAX_FIELD_ERROR_COUNT = 10;
@@ -42,6 +43,7 @@ export function createErrorHandler(logger) {
     const { status, code, message, fieldErrors } = convertToApiError(error);
     if (status >= 500)
       logger.error({ err: error, method: request.method, path: request.path }, 'Request failed');
+    if (error instanceof RateLimitError) response.set('Retry-After', String(error.retryAfterSeconds));
     response
       .status(status)
       .json(fieldErrors ? { code, reason: message, fieldErrors } : { code, reason: message });

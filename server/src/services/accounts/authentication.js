@@ -1,5 +1,8 @@
+import { runInTransaction } from '../../database/connection.js';
+import { publishSessionsEnded } from '../../database/events.js';
 import { runLiveStatement } from '../../database/livePool.js';
 import { Member, Session, Studio } from '../../models/index.js';
+import { UnauthorizedError } from '../../utils/errors.js';
 import { generateToken, hashToken } from '../../utils/tokens.js';
 
 const SELECT_STUDIO_BY_API_KEY = {
@@ -8,11 +11,25 @@ const SELECT_STUDIO_BY_API_KEY = {
          FROM studios WHERE api_key_hash = $1`,
 };
 
+export class InvalidTokenError extends UnauthorizedError {
+  constructor() {
+    super('invalid_token', 'Please sign in again.');
+  }
+}
+
 /** Returns the new session's token, which is stored only as a hash. */
 export async function createSession(member, transaction) {
   const token = generateToken();
   await Session.create({ memberId: member.id, tokenHash: hashToken(token) }, { transaction });
   return token;
+}
+
+/** Deletes the session with its device token, and closes its sockets. */
+export function endSession(session) {
+  return runInTransaction(async (transaction) => {
+    await session.destroy({ transaction });
+    await publishSessionsEnded(session.memberId, transaction);
+  });
 }
 
 /** Returns the session with its `member`, or null. */
