@@ -1,0 +1,71 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
+import { createApiClient } from '../api/client';
+import { createQueryCache } from '../api/queryCache';
+import { createServerClock } from '../api/serverClock';
+import { createConnectivityStore, monitorConnectivity, selectIsOffline } from '../stores/connectivityStore';
+import { createSessionStore } from '../stores/sessionStore';
+import { createSettingsStore } from '../stores/settingsStore';
+
+/** Builds and wires the app's long-lived objects. Nothing runs until `start` and `restore` are called. */
+export function createDependencies(services) {
+  const { apiUrl, fetch, keyValueStorage, tokenStorage, network, appLifecycle, crashReporter } = services;
+  const onError = (error) => {
+    crashReporter.recordError(error);
+  };
+
+  const serverClock = createServerClock({ keyValueStorage, onError });
+  const queryCache = createQueryCache({ keyValueStorage, appVersion: services.device.appVersion });
+  const settingsStore = createSettingsStore({ keyValueStorage });
+  const connectivityStore = createConnectivityStore();
+  const sessionStore = createSessionStore({
+    tokenStorage,
+    keyValueStorage,
+    onSignOut: queryCache.clear,
+    onError,
+  });
+  const apiClient = createApiClient({
+    apiUrl,
+    fetch,
+    crashReporter,
+    serverClock,
+    getToken: () => sessionStore.getState().getToken(),
+    hasNetwork: () => connectivityStore.getState().hasNetwork,
+    onUnauthorized: () => sessionStore.getState().signOut(),
+    onReachabilityChange: (isServerReachable) => connectivityStore.setState({ isServerReachable }),
+  });
+
+  /** Subscribes to the native services, and returns the function that unsubscribes. */
+  function start() {
+    onlineManager.setOnline(true);
+    const cleanups = [
+      connectivityStore.subscribe((state) => onlineManager.setOnline(!selectIsOffline(state))),
+      monitorConnectivity(connectivityStore, { network, checkHealth: apiClient.checkHealth }),
+      appLifecycle.subscribe((isForeground) => focusManager.setFocused(isForeground)),
+      queryCache.startPersisting(),
+    ];
+    return () => cleanups.forEach((cleanup) => cleanup());
+  }
+
+  /** Loads the stored state. The session is last, since its status lets the first screen render. */
+  async function restore() {
+    await Promise.all([
+      serverClock.restore().catch(onError),
+      queryCache.restore().catch(onError),
+      settingsStore.persist.rehydrate(),
+    ]);
+    await sessionStore.getState().restore();
+  }
+
+  return {
+    services,
+    apiClient,
+    serverClock,
+    queryClient: queryCache.queryClient,
+    sessionStore,
+    settingsStore,
+    connectivityStore,
+    start,
+    restore,
+  };
+}

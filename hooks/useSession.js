@@ -1,0 +1,26 @@
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+
+import { revokeSession } from '../api/session';
+import { useDependencies } from '../context/DependenciesContext';
+
+/** Returns 'restoring', 'signedOut' or 'signedIn'. */
+export function useSessionStatus() {
+  return useStore(useDependencies().sessionStore, (state) => state.status);
+}
+
+/** Returns the function that starts a session from the server's `{ token, member }`. */
+export function useStartSession() {
+  return useStore(useDependencies().sessionStore, (state) => state.signIn);
+}
+
+/** Returns the function that signs out. The phone forgets the session at once, also while offline. */
+export function useSignOut() {
+  const { apiClient, sessionStore } = useDependencies();
+  return useCallback(async () => {
+    const { token, signOut } = sessionStore.getState();
+    await signOut();
+    // The API client has reported a failure, and the member can do nothing about it.
+    if (token) revokeSession(apiClient, token).catch(() => undefined);
+  }, [apiClient, sessionStore]);
+}
