@@ -3,8 +3,10 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 const sharedConfig = {
   resolver: 'react-native-worklets/jest/resolver.js',
   modulePathIgnorePatterns: ['<rootDir>/(server|e2e|dist)/', '<rootDir>/dev/package.json'],
-  // ky is published only as ES modules, so it joins the packages that Babel transforms.
-  transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(ky/|')),
+  // ky and Skia's mock are published only as ES modules, so they join the packages that Babel transforms.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(ky/|@shopify/react-native-skia/|'),
+  ),
   setupFilesAfterEnv: ['<rootDir>/test/setUpStorage.js'],
 };
 

@@ -9,6 +9,7 @@ const RELATIVE_DAY_NAMES = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 // Hermes on iOS has rejected the current name of this zone. Every engine accepts the older one.
 const TIMEZONE_ALIASES = { 'Asia/Kolkata': 'Asia/Calcutta' };
+const resolveAlias = (timezone) => TIMEZONE_ALIASES[timezone] ?? timezone;
 
 /** Formats a day key with a date-fns `pattern`; by default as "Mon 11 Jan". */
 export function formatDayKey(dayKey, pattern = SHORT_DAY_PATTERN) {
@@ -36,7 +37,7 @@ export function formatRelativeDayKey(dayKey, todayKey, pattern) {
 
 // Patterns must not use the `z` tokens, which Hermes on iOS formats wrongly.
 function formatInZone(instant, timezone, pattern) {
-  return formatInTimeZone(new Date(instant), TIMEZONE_ALIASES[timezone] ?? timezone, pattern);
+  return formatInTimeZone(new Date(instant), resolveAlias(timezone), pattern);
 }
 
 /** Returns functions that read and format instants in the studio's `timezone`, whatever the phone's is. */
@@ -49,7 +50,11 @@ export function createStudioTime({ timezone, deviceTimezone, uses24HourClock }) 
 
   /** Returns the ISO instant at which the studio's clock shows `time` ('HH:mm') on `dayKey`. */
   function getInstant(dayKey, time = '00:00') {
-    return fromZonedTime(`${dayKey}T${time}:00`, TIMEZONE_ALIASES[timezone] ?? timezone).toISOString();
+    const instant = fromZonedTime(`${dayKey}T${time}:00`, resolveAlias(timezone));
+    // date-fns-tz moves a time that daylight saving skips backwards, which for midnight is the day before.
+    const shownTime = formatInstant(instant, "yyyy-MM-dd'T'HH:mm");
+    const skippedMs = Date.parse(`${dayKey}T${time}Z`) - Date.parse(`${shownTime}Z`);
+    return new Date(instant.getTime() + Math.max(0, skippedMs)).toISOString();
   }
 
   return {
