@@ -34,10 +34,11 @@ export class SessionResult extends Model {
     );
   }
 
-  static associate({ ClassSession, Instructor, Member, RideSeries }) {
+  static associate({ ClassSession, Instructor, Member, RideSeries, Studio }) {
     this.belongsTo(ClassSession, { as: 'classSession', foreignKey: 'classId' });
     this.belongsTo(Member, { as: 'member', foreignKey: 'memberId' });
     this.belongsTo(Instructor, { as: 'instructor', foreignKey: 'instructorId' });
+    this.belongsTo(Studio, { as: 'studio', foreignKey: 'studioId' });
     this.hasOne(RideSeries, { as: 'series', foreignKey: 'resultId' });
   }
 }

@@ -78,3 +78,10 @@ export async function createTestResult({
   const result = await findTestResult({ classSession, member });
   return result.update(attributes);
 }
+
+/** Returns the member's results for `rides`, computed in the given order. Each ride holds createTestResult options. */
+export async function createTestResults({ member, studio }, rides) {
+  const results = [];
+  for (const ride of rides) results.push(await createTestResult({ member, studio, ...ride }));
+  return results;
+}

@@ -1,8 +1,8 @@
-import { formatInTimeZone } from 'date-fns-tz';
 import { RIDER_STATUSES } from '../../models/Booking.js';
 import { Booking, PublishedTotals, RideSeries, SessionResult, Studio } from '../../models/index.js';
 import { getEffectiveMaxHr } from '../../utils/heartRateZones.js';
 import { assignRanks } from './assignRanks.js';
+import { getCalendarDate } from './calendarDates.js';
 import { lockMembers } from './lockMembers.js';
 import { EMPTY_SERIES, findRideSeries, mergeSampleRows } from './rideSeries.js';
 import { computeRideTotals } from './rideTotals.js';
@@ -25,7 +25,7 @@ async function findOrBuildResults(classSession, riders, transaction) {
     instructorId: classSession.instructorId,
     classType: classSession.classType,
     date: classSession.startAt,
-    localDate: formatInTimeZone(classSession.startAt, timezone, 'yyyy-MM-dd'),
+    localDate: getCalendarDate(classSession.startAt, timezone),
   };
   return riders.map(
     (member) =>

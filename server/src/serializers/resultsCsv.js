@@ -1,0 +1,57 @@
+import { stringify } from 'csv-stringify/sync';
+import { formatInTimeZone } from 'date-fns-tz';
+
+const DISTANCE_UNITS = {
+  metric: { symbol: 'km', kilometres: 1 },
+  imperial: { symbol: 'mi', kilometres: 1.609344 },
+};
+const NUMBER_LIKE_PATTERN = /^[\d(.$€£][\d\s.,:/%()eE+-]*$/;
+
+/** A spreadsheet reads a name such as "3-2-1" or "007" as a date or a number, even in quotes. */
+function formatName(name) {
+  return NUMBER_LIKE_PATTERN.test(name) ? `'${name}` : name;
+}
+
+function formatDistance(distanceKm, unit) {
+  return distanceKm === null ? null : Number((distanceKm / unit.kilometres).toFixed(2));
+}
+
+/** Returns `[header, getValue]` for each column. */
+function listColumns(distanceUnit) {
+  return [
+    ['Date', (result) => result.localDate],
+    ['Start time', (result) => formatInTimeZone(result.date, result.studio.timezone, 'HH:mm')],
+    ['Class', (result) => formatName(result.classSession.name)],
+    ['Class type', (result) => formatName(result.classType)],
+    ['Instructor', (result) => formatName(result.instructor.name)],
+    ['Studio', (result) => formatName(result.studio.name)],
+    ['Duration (min)', (result) => result.durationMin],
+    ['Energy (kJ)', (result) => result.energy],
+    ['Calories (kcal)', (result) => result.calories],
+    [`Distance (${distanceUnit.symbol})`, (result) => formatDistance(result.distanceKm, distanceUnit)],
+    ['Average power (W)', (result) => result.avgPowerW],
+    ['Max power (W)', (result) => result.maxPowerW],
+    ['Average cadence (rpm)', (result) => result.avgCadenceRpm],
+    ['Average heart rate (bpm)', (result) => result.avgHr],
+    ['Max heart rate (bpm)', (result) => result.maxHr],
+    ...[1, 2, 3, 4, 5].map((zone) => [`Zone ${zone} (s)`, (result) => result.zoneSeconds[zone - 1]]),
+    ['Rank', (result) => result.rank],
+    ['Riders', (result) => result.riders],
+    ['Personal best', (result) => (result.isPersonalBest ? 'Yes' : 'No')],
+    ['Excluded from bests', (result) => (result.isExcludedFromBests ? 'Yes' : 'No')],
+  ];
+}
+
+export function serializeResultsCsv(results, { units }) {
+  const columns = listColumns(DISTANCE_UNITS[units]);
+  const headers = columns.map(([header]) => header);
+  const rows = results.map((result) => columns.map(([, getValue]) => getValue(result)));
+  return stringify([headers, ...rows], {
+    // Without the byte order mark Excel does not decode the file as UTF-8.
+    bom: true,
+    escape_formulas: true,
+    record_delimiter: 'windows',
+    // Some spreadsheets also split at a semicolon or tab, which could start a formula in the middle of a name.
+    quoted_match: /[;\t\r\n]/,
+  });
+}
