@@ -25,6 +25,8 @@ CREATE TABLE class_sessions (
   state text NOT NULL CHECK (state IN ('scheduled', 'live', 'finished', 'cancelled')),
   started_at timestamptz,
   finished_at timestamptz,
+  -- Set with the reminders' inbox entries, so that a repeated job writes none.
+  reminded_at timestamptz,
   -- Set when one of the riders is erased, so that the others keep their ranks.
   has_frozen_ranks boolean NOT NULL,
   FOREIGN KEY (studio_id, instructor_id) REFERENCES instructors (studio_id, id),
@@ -42,6 +44,7 @@ CREATE TABLE bookings (
   bike_number integer CHECK (bike_number > 0),
   waitlist_pos integer CHECK (waitlist_pos > 0),
   waitlist_expires_at timestamptz,
+  -- With promoted_at, the history from which waitlist odds are computed.
   initial_waitlist_pos integer,
   promoted_at timestamptz,
   -- Identifies the rider on this class's leaderboard; assigned at check-in.
@@ -70,3 +73,9 @@ CREATE TABLE notifications (
   read_at timestamptz
 );
 CREATE INDEX notifications_inbox ON notifications (member_id, created_at DESC, id DESC);
+CREATE INDEX notifications_unread ON notifications (member_id) WHERE read_at IS NULL;
+
+CREATE TABLE worker_pool_heartbeats (
+  pool_id text PRIMARY KEY,
+  recorded_at timestamptz NOT NULL
+);

@@ -1,3 +1,6 @@
-export async function startJobRunner() {
-  return { stop: async () => {} };
+import { run } from 'graphile-worker';
+import { createRunnerOptions } from './runnerOptions.js';
+
+export function startJobRunner(dependencies) {
+  return run(createRunnerOptions(dependencies));
 }

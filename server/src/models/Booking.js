@@ -6,6 +6,19 @@ export const SPOT_STATUSES = ['booked', 'checkedIn', 'attended', 'noShow'];
 /** The statuses of a member who has checked in. */
 export const RIDER_STATUSES = ['checkedIn', 'attended'];
 
+/** The statuses of a booking that is neither cancelled nor settled by the class's finish. */
+export const OPEN_STATUSES = ['booked', 'waitlisted', 'checkedIn'];
+
+/** A cancelled booking holds no bike, waitlist position or leaderboard entry. */
+export const CANCELLED_ATTRIBUTES = {
+  status: 'cancelled',
+  bikeNumber: null,
+  waitlistPos: null,
+  waitlistExpiresAt: null,
+  entryId: null,
+  checkedInAt: null,
+};
+
 export class Booking extends Model {
   static initialize(sequelize) {
     this.init(

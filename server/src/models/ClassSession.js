@@ -25,6 +25,7 @@ export class ClassSession extends Model {
         state: { type: DataTypes.TEXT, defaultValue: 'scheduled' },
         startedAt: DataTypes.DATE,
         finishedAt: DataTypes.DATE,
+        remindedAt: DataTypes.DATE,
         hasFrozenRanks: { type: DataTypes.BOOLEAN, defaultValue: false },
       },
       { sequelize, tableName: 'class_sessions' },
@@ -40,6 +41,15 @@ export class ClassSession extends Model {
   /** The planned end. */
   get endAt() {
     return addMinutes(this.startAt, this.durationMin);
+  }
+
+  /** Booking, cancellation, bike changes and waitlist promotion all end when this turns false. */
+  get isUpcoming() {
+    return this.state === 'scheduled' && new Date() < this.startAt;
+  }
+
+  get freeSpotCount() {
+    return Math.max(0, this.capacity - this.bookedCount);
   }
 
   get checkInOpensAt() {

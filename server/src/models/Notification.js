@@ -16,4 +16,8 @@ export class Notification extends Model {
       { sequelize, tableName: 'notifications' },
     );
   }
+
+  static associate({ ClassSession }) {
+    this.belongsTo(ClassSession, { as: 'classSession', foreignKey: 'classId' });
+  }
 }
