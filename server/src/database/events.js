@@ -26,3 +26,8 @@ export function publishMemberChanged(memberId, transaction) {
 export function publishSessionsEnded(memberId, transaction) {
   return publishEvent({ type: 'sessionsEnded', memberId }, transaction);
 }
+
+/** The payload that announces new studio samples. Ingest publishes it from the statement that stores them. */
+export function formatSamplesStoredEvent(classId) {
+  return JSON.stringify({ type: 'samplesStored', classId });
+}
