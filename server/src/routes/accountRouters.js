@@ -1,7 +1,15 @@
 import { createAuthRouter } from './member/auth.js';
+import { createPasswordResetRouter } from './member/passwordReset.js';
 import { createPhotoRouter } from './member/photos.js';
 import { createProfileRouter } from './member/profile.js';
+import { createStudiosRouter } from './member/studios.js';
 
 export function createAccountRouters(dependencies) {
-  return [createAuthRouter(dependencies), createProfileRouter(dependencies), createPhotoRouter(dependencies)];
+  return [
+    createAuthRouter(dependencies),
+    createPasswordResetRouter(),
+    createProfileRouter(dependencies),
+    createPhotoRouter(dependencies),
+    createStudiosRouter(dependencies),
+  ];
 }
