@@ -1,8 +1,10 @@
 import { createAuthRouter } from './member/auth.js';
 import { createPasswordResetRouter } from './member/passwordReset.js';
+import { createPersonalDataRouter } from './member/personalData.js';
 import { createPhotoRouter } from './member/photos.js';
 import { createProfileRouter } from './member/profile.js';
 import { createStudiosRouter } from './member/studios.js';
+import { createDeletionRequestsRouter } from './studio/deletionRequests.js';
 
 export function createAccountRouters(dependencies) {
   return [
@@ -11,5 +13,7 @@ export function createAccountRouters(dependencies) {
     createProfileRouter(dependencies),
     createPhotoRouter(dependencies),
     createStudiosRouter(dependencies),
+    createPersonalDataRouter(dependencies),
+    createDeletionRequestsRouter(),
   ];
 }

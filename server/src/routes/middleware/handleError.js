@@ -39,6 +39,8 @@ function convertToApiError(error) {
 
 export function createErrorHandler(logger) {
   return function handleError(error, request, response, next) {
+    // The client closed the connection during a streamed response.
+    if (error.code === 'ERR_STREAM_PREMATURE_CLOSE') return;
     if (response.headersSent) return next(error);
     const { status, code, message, fieldErrors } = convertToApiError(error);
     if (status >= 500)

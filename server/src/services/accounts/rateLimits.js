@@ -9,6 +9,7 @@ export const ACCOUNT_LIMITS = {
   resetMail: { keyPrefix: 'resetMail', points: 5, duration: 60 * 60 },
   passwordChange: { keyPrefix: 'passwordChange', points: 10, duration: 15 * 60 },
   joinCode: { keyPrefix: 'joinCode', points: 10, duration: 15 * 60 },
+  dataExport: { keyPrefix: 'dataExport', points: 20, duration: 60 * 60 },
 };
 
 export class RateLimitError extends ApiError {
@@ -49,6 +50,10 @@ export function refundAttempt(limit, subject) {
 
 export function clearAttempts(limit, subject) {
   return createLimiter(limit).delete(hashToken(subject));
+}
+
+export async function clearAccountAttempts(email) {
+  for (const limit of Object.values(ACCOUNT_LIMITS)) await clearAttempts(limit, email);
 }
 
 export function deleteExpiredAttempts() {

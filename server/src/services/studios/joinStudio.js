@@ -1,11 +1,10 @@
+import { OPEN_STATUSES } from '../../models/Booking.js';
 import { Studio } from '../../models/index.js';
 import { ApiError } from '../../utils/errors.js';
 import { InvalidTokenError } from '../accounts/authentication.js';
 import { runWithBookingLocks } from '../accounts/memberLocks.js';
 import { ACCOUNT_LIMITS, consumeAttempt, refundAttempt } from '../accounts/rateLimits.js';
 import { cancelUpcomingBookings } from '../booking/cancelUpcomingBookings.js';
-
-const OPEN_STATUSES = ['booked', 'waitlisted', 'checkedIn'];
 
 function normalizeJoinCode(typedCode) {
   return typedCode
