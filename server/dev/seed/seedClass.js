@@ -1,10 +1,8 @@
 import { subDays, subHours, subMinutes } from 'date-fns';
-import { selectRows } from '../../src/database/connection.js';
 import { Booking, ClassSession } from '../../src/models/index.js';
-import { computeResults } from '../../src/services/results/computeResults.js';
 import { createRandom, pickRandomItems } from '../random.js';
-import { createScriptedRide } from '../simulator/scriptedRide.js';
 import { SIMULATED_RIDERS } from './people.js';
+import { seedResults } from './seedResults.js';
 
 function listUsableBikes({ bikeCount, unavailableBikeNumbers = [] }) {
   return Array.from({ length: bikeCount }, (_, index) => index + 1).filter(
@@ -28,17 +26,6 @@ function buildBookings(attributes, members, getRandomNumber) {
   });
 }
 
-function insertSamples(classSession, samples, transaction) {
-  return selectRows(
-    `INSERT INTO live_samples
-       (class_id, member_id, t, hr, power_w, cadence_rpm, speed_kmh, distance_km, energy, received_at)
-     SELECT $classId, sample.*, $receivedAt FROM json_to_recordset($samples) AS sample (
-       "memberId" uuid, t int, hr int, "powerW" int, "cadenceRpm" int, "speedKmh" float, "distanceKm" float, energy float)`,
-    { classId: classSession.id, receivedAt: classSession.finishedAt, samples: JSON.stringify(samples) },
-    { transaction },
-  );
-}
-
 /** Creates a scheduled class that `testMembers` and `applicantCount` simulated riders have booked. */
 export async function seedUpcomingClass({ attributes, applicantCount, testMembers }, transaction) {
   const getRandomNumber = createRandom(attributes.id);
@@ -47,10 +34,13 @@ export async function seedUpcomingClass({ attributes, applicantCount, testMember
     { ...attributes, bookedCount: Math.min(members.length, attributes.capacity) },
     { transaction },
   );
-  await Booking.bulkCreate(buildBookings(attributes, members, getRandomNumber), { transaction });
+  await Booking.bulkCreate(buildBookings(attributes, members, getRandomNumber), {
+    returning: false,
+    transaction,
+  });
 }
 
-/** Creates a finished class with its results. Only `testMembers` get a sample for every second. */
+/** Creates a finished class with its results. */
 export async function seedFinishedClass({ attributes, applicantCount, testMembers }, transaction) {
   const getRandomNumber = createRandom(attributes.id);
   const { startAt, capacity } = attributes;
@@ -76,20 +66,12 @@ export async function seedFinishedClass({ attributes, applicantCount, testMember
     return {
       ...booking,
       ...promotion,
-      status: 'checkedIn',
+      status: 'attended',
       entryId: index + 1,
       checkedInAt: subMinutes(startAt, 8),
     };
   });
-  await Booking.bulkCreate(bookings, { transaction });
+  await Booking.bulkCreate(bookings, { returning: false, transaction });
 
-  const samples = riders.flatMap((rider) => {
-    const ride = createScriptedRide(classSession, {
-      memberId: rider.id,
-      thresholdPowerW: rider.thresholdPowerW,
-    });
-    return testMembers.includes(rider) ? ride : [{ memberId: rider.id, t: 0, energy: ride.at(-1).energy }];
-  });
-  await insertSamples(classSession, samples, transaction);
-  await computeResults(classSession, transaction);
+  await seedResults(classSession, { riders, testMembers }, transaction);
 }
