@@ -13,12 +13,16 @@ function exportDevEntry() {
   });
 }
 
-/** Serves the exported dev entry, unless E2E_APP_URL names a running preview, and creates the template database. */
+/**
+ * Serves the exported dev entry and creates the database that each worker copies. To iterate faster, E2E_APP_URL can
+ * name a running preview, and E2E_TEMPLATE_URL an idle database that is already seeded.
+ */
 export default async function setUpEnvironment() {
   if (!process.env.E2E_APP_URL) {
     exportDevEntry();
     process.env.E2E_APP_URL = await startStaticServer(OUTPUT_DIRECTORY);
   }
+  if (process.env.E2E_TEMPLATE_URL) return undefined;
   process.env.E2E_TEMPLATE_URL = await createMigratedDatabase();
   return () => dropDatabase(process.env.E2E_TEMPLATE_URL);
 }
