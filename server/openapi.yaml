@@ -89,11 +89,13 @@ paths:
   /auth/reset:
     get:
       operationId: getPasswordResetPage
+      # Mail providers append tracking parameters to links.
+      x-eov-allow-unknown-query-parameters: true
       tags: [Accounts]
       summary: Show the page that the reset link opens
       security: []
       parameters:
-        - { name: token, in: query, schema: { type: string, maxLength: 200 } }
+        - { name: token, in: query, allowEmptyValue: true, allowReserved: true, schema: { type: string } }
       responses:
         '200':
           description: The form
