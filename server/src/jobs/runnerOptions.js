@@ -31,5 +31,7 @@ export function createRunnerOptions(dependencies) {
     noHandleSignals: true,
     // A job falls due by the clock that its task then checks.
     useNodeTime: true,
+    // Unbatched, a failure to record a job's outcome is an unhandled rejection. Batched, it stops the worker pool.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
 }
