@@ -6,8 +6,8 @@ import { ConnectionError } from 'sequelize';
 
 const POOL_SIZE = 4;
 const TIMEOUT_MS = 5000;
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const UNAVAILABLE_CODE_PATTERN = /^(08|53|57)/;
+// SQLSTATE: connection exception, insufficient resources, operator intervention, database not accepting connections.
+const UNAVAILABLE_CODE_PATTERN = /^(08|53|57|55000)/;
 
 let pool;
 
