@@ -38,7 +38,7 @@ export class RiderConnection {
     this.memberId = rider.memberId;
     this.sessionId = rider.sessionId;
 
-    webSocket.on('ping', () => this.#admitFrame());
+    webSocket.on('ping', (data) => this.#admitFrame() && webSocket.pong(data));
     webSocket.on('pong', () => this.#admitFrame());
     webSocket.on('message', (data, isBinary) => {
       if (!this.#admitFrame()) return;

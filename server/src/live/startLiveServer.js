@@ -25,6 +25,8 @@ export async function startLiveServer(httpServer, { config, logger }) {
     noServer: true,
     path: '/live',
     maxPayload: MAX_MESSAGE_BYTES,
+    // RiderConnection answers only the pings that its rate limit admits.
+    autoPong: false,
     closeTimeout: CLOSE_TIMEOUT_MS,
     handleProtocols: (protocols) => protocols.has(AUTH_SUBPROTOCOL) && AUTH_SUBPROTOCOL,
   });
