@@ -6,6 +6,7 @@ import { createServerClock } from '../api/serverClock';
 import { createConnectivityStore, monitorConnectivity, selectIsOffline } from '../stores/connectivityStore';
 import { createSessionStore } from '../stores/sessionStore';
 import { createSettingsStore } from '../stores/settingsStore';
+import { createLiveDependencies } from './createLiveDependencies';
 
 /** Builds and wires the app's long-lived objects. Nothing runs until `start` and `restore` are called. */
 export function createDependencies(services) {
@@ -34,6 +35,15 @@ export function createDependencies(services) {
     onUnauthorized: () => sessionStore.getState().signOut(),
     onReachabilityChange: (isServerReachable) => connectivityStore.setState({ isServerReachable }),
   });
+  const { startLive, ...liveDependencies } = createLiveDependencies({
+    services,
+    apiClient,
+    serverClock,
+    queryClient: queryCache.queryClient,
+    sessionStore,
+    connectivityStore,
+    onError,
+  });
 
   /** Subscribes to the native services, and returns the function that unsubscribes. */
   function start() {
@@ -43,6 +53,7 @@ export function createDependencies(services) {
       monitorConnectivity(connectivityStore, { network, checkHealth: apiClient.checkHealth }),
       appLifecycle.subscribe((isForeground) => focusManager.setFocused(isForeground)),
       queryCache.startPersisting(),
+      startLive(),
     ];
     return () => cleanups.forEach((cleanup) => cleanup());
   }
@@ -65,6 +76,7 @@ export function createDependencies(services) {
     sessionStore,
     settingsStore,
     connectivityStore,
+    ...liveDependencies,
     start,
     restore,
   };
