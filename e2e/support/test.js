@@ -1,7 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { createMemberClient, createStudioClient } from '../../server/dev/apiClients.js';
 import { createTestStudio } from '../../server/test/support/factories.js';
-import { createStorageKey } from '../../constants/storageKeys.js';
 import { startBackend } from './startBackend.js';
 
 export { expect };
@@ -19,7 +18,7 @@ function prepareWindow({ apiUrl, storedValues }) {
 
 async function getSignedInValues(apiUrl, { token }) {
   const member = await createMemberClient(apiUrl, token).sendRequest('GET', '/me');
-  return { 'fake:token': token, [createStorageKey('member')]: JSON.stringify(member) };
+  return { 'fake:token': token, 'pedalume:v1:member': JSON.stringify(member) };
 }
 
 export const test = base.extend({
