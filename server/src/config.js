@@ -9,18 +9,30 @@ const databaseSettings = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
 });
 
+// The forms that Express's "trust proxy" accepts, except those that trust any address.
+const proxyAddress = z.union(
+  [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  { error: 'must be an IP address, a subnet, "loopback", "linklocal" or "uniquelocal"' },
+);
+const proxyList = z
+  .string()
+  .transform((list) => list.trim().split(/\s*,\s*/))
+  .pipe(z.array(proxyAddress));
+
 const serverSettings = databaseSettings
   .extend({
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65535).default(4000),
-    PUBLIC_URL: z.url({
-      protocol: /^https?$/,
-      error: 'must be the http(s):// URL at which phones reach this server',
-    }),
+    PUBLIC_URL: z
+      .url({
+        protocol: /^https?$/,
+        error: 'must be the http(s):// URL at which phones reach this server',
+      })
+      .regex(/^[^?#]*$/, 'must have no query or fragment'),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
-    MAIL_FROM: z.string({ error: 'must be the sender address' }),
+    MAIL_FROM: z.string({ error: 'must be the sender address' }).includes('@'),
     AUTH_REQUESTS_PER_IP_PER_MINUTE: z.coerce.number().int().positive().default(300),
-    TRUSTED_PROXIES: z.string().optional(),
+    TRUSTED_PROXIES: proxyList.optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     APNS_KEY_PATH: z.string().optional(),
     APNS_KEY_ID: z.string().optional(),

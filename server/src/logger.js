@@ -1,7 +1,7 @@
 import { pino } from 'pino';
 
 // Database errors carry the SQL text and its parameters, so only these fields are logged.
-function serializeError(error) {
+export function serializeError(error) {
   return {
     type: error.name,
     message: error.message,

@@ -2,14 +2,15 @@ import express from 'express';
 import { middleware as createValidator } from 'express-openapi-validator';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
+import { serializeError } from '../logger.js';
 import { CONTRACT_PATH, contractFormats } from '../utils/contract.js';
 import { createAccountRouters } from './accountRouters.js';
 import { createBookingRouters } from './bookingRouters.js';
 import { createHealthRouter } from './health.js';
 import { createLiveRouters } from './liveRouters.js';
 import { authenticateMember, authenticateStudio } from './middleware/authenticate.js';
-import { createErrorHandler } from './middleware/handleError.js';
-import { normalizeInput } from './middleware/normalizeInput.js';
+import { handleError } from './middleware/handleError.js';
+import { normalizeInput, refuseInfiniteQueryValues } from './middleware/normalizeInput.js';
 import { createResultRouters } from './resultRouters.js';
 
 const MEMBER_PATHS = ['/auth/logout', '/me', '/studios', '/classes', '/bookings', '/results'];
@@ -20,13 +21,19 @@ function setCommonHeaders(request, response, next) {
   next();
 }
 
-// Headers and query strings carry tokens, so neither is logged.
+// Headers and query strings carry tokens, and a photo's key grants access to it, so none of them is logged.
+function serializeRequest({ method, originalUrl }) {
+  return { method, path: originalUrl.split('?')[0].replace(/^\/photos\/.+/, '/photos/:id') };
+}
+
 function createRequestLogger(logger) {
   return pinoHttp({
     logger,
     wrapSerializers: false,
+    customLogLevel: (request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
     serializers: {
-      req: (request) => ({ method: request.method, path: request.originalUrl.split('?')[0] }),
+      err: serializeError,
+      req: serializeRequest,
       res: (response) => ({ status: response.statusCode }),
     },
   });
@@ -52,6 +59,7 @@ export function createApp(dependencies) {
       validateSecurity: false,
       validateResponses,
     }),
+    refuseInfiniteQueryValues,
   );
 
   app.use(
@@ -61,6 +69,6 @@ export function createApp(dependencies) {
     createResultRouters(dependencies),
     createAccountRouters(dependencies),
   );
-  app.use(createErrorHandler(logger));
+  app.use(handleError);
   return app;
 }

@@ -37,17 +37,15 @@ function convertToApiError(error) {
   return new ApiError(500, 'internal_error', 'Something went wrong. Please try again.');
 }
 
-export function createErrorHandler(logger) {
-  return function handleError(error, request, response, next) {
-    // The client closed the connection during a streamed response.
-    if (error.code === 'ERR_STREAM_PREMATURE_CLOSE') return;
-    if (response.headersSent) return next(error);
-    const { status, code, message, fieldErrors } = convertToApiError(error);
-    if (status >= 500)
-      logger.error({ err: error, method: request.method, path: request.path }, 'Request failed');
-    if (error instanceof RateLimitError) response.set('Retry-After', String(error.retryAfterSeconds));
-    response
-      .status(status)
-      .json(fieldErrors ? { code, reason: message, fieldErrors } : { code, reason: message });
-  };
+export function handleError(error, request, response, next) {
+  // The client closed the connection during a streamed response.
+  if (error.code === 'ERR_STREAM_PREMATURE_CLOSE') return;
+  if (response.headersSent) return next(error);
+  const { status, code, message, fieldErrors } = convertToApiError(error);
+  // pino-http adds `response.err` to the request's log entry.
+  if (status >= 500) response.err = error;
+  if (error instanceof RateLimitError) response.set('Retry-After', String(error.retryAfterSeconds));
+  response
+    .status(status)
+    .json(fieldErrors ? { code, reason: message, fieldErrors } : { code, reason: message });
 }

@@ -32,3 +32,12 @@ export function normalizeInput(request, response, next) {
   if (request.body && !Buffer.isBuffer(request.body)) normalizeFields(request.body, 0);
   next();
 }
+
+/** Runs after the OpenAPI validator, which converts "Infinity" or "1e999" to a number and then skips its range. */
+export function refuseInfiniteQueryValues(request, response, next) {
+  for (const [name, value] of Object.entries(request.query)) {
+    if (value === Infinity || value === -Infinity)
+      throw new InvalidInputError({ [name]: `${name} must be finite` });
+  }
+  next();
+}
