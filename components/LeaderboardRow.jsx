@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { LAYOUT, RADIUS, SPACING } from '../constants/theme';
 import { createThemedStyles } from '../context/ThemeContext';
+import { formatNumber } from '../utils/format';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { MetricValue } from './MetricValue';
@@ -10,7 +11,6 @@ import { ProgressBar } from './ProgressBar';
 export const LEADERBOARD_ROW_HEIGHT = 52;
 
 const LAST_PODIUM_RANK = 3;
-const energyFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });
 
 const PINNED_COLORS = {
   rank: 'onAccent',
@@ -49,7 +49,7 @@ export const LeaderboardRow = memo(function LeaderboardRow({
 }) {
   const styles = useStyles();
   const rowColors = isPinned ? PINNED_COLORS : getRowColors({ rank, hidden, isSelf });
-  const energyText = energyFormat.format(energy);
+  const energyText = formatNumber(energy);
   const spokenParts = [
     rank ? `Rank ${rank}` : 'Not ranked',
     label,

@@ -18,6 +18,7 @@ export function MetricValue({
   color = 'text',
   unitColor = 'textSecondary',
   style,
+  valueStyle,
 }) {
   const hasValue = value !== null && value !== undefined;
   return (
@@ -29,7 +30,7 @@ export function MetricValue({
         compact
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={styles.value}
+        style={[styles.value, valueStyle]}
       >
         {hasValue ? value : '—'}
       </AppText>
