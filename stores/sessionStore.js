@@ -5,7 +5,7 @@ import { createStorageKey } from '../constants/storageKeys';
 const MEMBER_KEY = createStorageKey('member');
 
 /**
- * Holds `{ status, token, member }`, where `status` is 'restoring', 'signedOut' or 'signedIn'.
+ * Holds `{ status, token, member, isFirstRun }`, where `status` is 'restoring', 'signedOut' or 'signedIn'.
  * `onSignOut` erases the member's other data. A storage failure goes to `onError` and stops nothing.
  */
 export function createSessionStore({ tokenStorage, keyValueStorage, onSignOut, onError }) {
@@ -16,6 +16,7 @@ export function createSessionStore({ tokenStorage, keyValueStorage, onSignOut, o
     status: 'restoring',
     token: null,
     member: null,
+    isFirstRun: false,
 
     /** Resumes the stored session without the network. */
     async restore() {
@@ -58,8 +59,10 @@ export function createSessionStore({ tokenStorage, keyValueStorage, onSignOut, o
       writeMember(member).catch(onError);
     },
 
+    setIsFirstRun: (isFirstRun) => set({ isFirstRun }),
+
     async signOut() {
-      set({ status: 'signedOut', token: null, member: null });
+      set({ status: 'signedOut', token: null, member: null, isFirstRun: false });
       const deletions = [keyValueStorage.removeItem(MEMBER_KEY), tokenStorage.deleteToken(), onSignOut()];
       await Promise.all(deletions.map((deletion) => deletion.catch(onError)));
     },

@@ -1,5 +1,77 @@
-import { Screen } from '../../components/Screen';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-export function SignInScreen() {
-  return <Screen title="Sign in" />;
+import { signInFormSchema } from '../../api/forms/accountForms';
+import { AppText } from '../../components/AppText';
+import { BrandMark } from '../../components/BrandMark';
+import { Button } from '../../components/Button';
+import { FormField } from '../../components/FormField';
+import { FormBody } from '../../components/profile/FormBody';
+import { SubmitError } from '../../components/profile/SubmitError';
+import { Screen } from '../../components/Screen';
+import { CURRENT_PASSWORD_INPUT_PROPS, EMAIL_INPUT_PROPS } from '../../constants/inputProps';
+import { SPACING } from '../../constants/theme';
+import { useAuthentication } from '../../hooks/useAuthentication';
+import { useServerForm } from '../../hooks/useServerForm';
+
+// The artwork shrinks on a short phone, so that the form and its links fit without scrolling.
+const COMPACT_WINDOW_HEIGHT = 740;
+
+export function SignInScreen({ navigation }) {
+  const { signIn } = useAuthentication();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const { form, control, submit, isSubmitting, submitError, getNextFieldProps, lastFieldProps } =
+    useServerForm({
+      schema: signInFormSchema,
+      defaultValues: { email: '', password: '' },
+      errorFields: { invalid_credentials: 'password' },
+      onSubmit: signIn,
+    });
+  const openWithEmail = (routeName) => navigation.navigate(routeName, { email: form.getValues('email') });
+
+  return (
+    <Screen contentStyle={styles.content}>
+      <FormBody>
+        <BrandMark height={isCompact ? 88 : 180} style={!isCompact && styles.tallBrandMark} />
+        <View style={styles.heading}>
+          <AppText role="heading" variant="brand">
+            Pedalume
+          </AppText>
+          <AppText color="textSecondary">Book your bike. Ride live. Beat your best.</AppText>
+        </View>
+        <FormField
+          control={control}
+          name="email"
+          label="Email"
+          {...EMAIL_INPUT_PROPS}
+          {...getNextFieldProps('password')}
+        />
+        <FormField
+          control={control}
+          name="password"
+          label="Password"
+          {...CURRENT_PASSWORD_INPUT_PROPS}
+          {...lastFieldProps}
+        />
+        <SubmitError error={submitError} />
+        <Button label="Sign in" loading={isSubmitting} onPress={submit} />
+        <View style={styles.links}>
+          <Button label="Forgot password" variant="text" onPress={() => openWithEmail('ForgotPassword')} />
+          <Button label="Create account" variant="text" onPress={() => openWithEmail('CreateAccount')} />
+        </View>
+      </FormBody>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.xl - SPACING.xs },
+  tallBrandMark: { marginTop: SPACING.xl, marginBottom: SPACING.sm },
+  heading: { gap: SPACING.xs, marginBottom: SPACING.sm },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.lg,
+    marginTop: -SPACING.sm,
+  },
+});

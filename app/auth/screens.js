@@ -1,8 +1,19 @@
+import { CreateAccountScreen } from './CreateAccountScreen';
+import { FirstRunScreen } from './FirstRunScreen';
+import { ForgotPasswordScreen } from './ForgotPasswordScreen';
 import { SignInScreen } from './SignInScreen';
+import { StudioCodeScreen } from './StudioCodeScreen';
 import { StudioPickerScreen } from './StudioPickerScreen';
 
-export const signedOutScreens = [{ name: 'SignIn', component: SignInScreen }];
+export const signedOutScreens = [
+  { name: 'SignIn', component: SignInScreen },
+  { name: 'CreateAccount', component: CreateAccountScreen },
+  { name: 'ForgotPassword', component: ForgotPasswordScreen },
+];
 
-export const studioSelectionScreens = [{ name: 'StudioPicker', component: StudioPickerScreen }];
+export const studioSelectionScreens = [
+  { name: 'StudioPicker', component: StudioPickerScreen },
+  { name: 'StudioCode', component: StudioCodeScreen },
+];
 
-export const firstRunScreens = [];
+export const firstRunScreens = [{ name: 'FirstRun', component: FirstRunScreen }];

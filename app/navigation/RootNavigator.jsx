@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { useFirstRun } from '../../hooks/useFirstRun';
 import { useMember } from '../../hooks/useMember';
 import { firstRunScreens, signedOutScreens, studioSelectionScreens } from '../auth/screens';
 import { bookingScreens } from '../booking/screens';
@@ -12,22 +13,23 @@ const Stack = createNativeStackNavigator();
 
 const memberScreens = [
   { name: 'Tabs', component: TabNavigator },
-  ...firstRunScreens,
   ...bookingScreens,
   ...liveScreens,
   ...resultScreens,
   ...profileScreens,
 ];
 
-function selectScreenGroup(member) {
+function selectScreenGroup(member, isFirstRun) {
   if (!member) return { groupKey: 'signedOut', screens: signedOutScreens };
   if (!member.homeStudioId) return { groupKey: 'studioSelection', screens: studioSelectionScreens };
+  if (isFirstRun) return { groupKey: 'firstRun', screens: firstRunScreens };
   return { groupKey: 'member', screens: memberScreens };
 }
 
 /** Only the current group's routes exist. A change of group resets the stack to that group's first screen. */
 export function RootNavigator() {
-  const { groupKey, screens } = selectScreenGroup(useMember());
+  const { isFirstRun } = useFirstRun();
+  const { groupKey, screens } = selectScreenGroup(useMember(), isFirstRun);
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Group navigationKey={groupKey}>
