@@ -21,8 +21,10 @@ async function closeHttpServer(httpServer) {
  */
 export async function createServer(dependencies) {
   const { config } = dependencies;
-  const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(dependencies));
+  const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
   const liveServer = await startLiveServer(httpServer, dependencies);
+  // Loading the contract blocks the event loop, so it must not overlap the live server's connection timeout.
+  httpServer.on('request', createApp(dependencies));
   await once(httpServer.listen(config.port, config.host), 'listening');
   return {
     port: httpServer.address().port,
