@@ -1,5 +1,150 @@
-import { Screen } from '../../components/Screen';
+import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 
-export function ScheduleScreen() {
-  return <Screen title="Schedule" />;
+import { CheckInSheet } from '../../components/schedule/CheckInSheet';
+import { CLASS_ROW_HEIGHT, ClassRow } from '../../components/schedule/ClassRow';
+import { DayHeading } from '../../components/schedule/DayHeading';
+import { DayStrip } from '../../components/schedule/DayStrip';
+import { EmptyDay } from '../../components/schedule/EmptyDay';
+import { FilterSheet } from '../../components/schedule/FilterSheet';
+import { LoadingState } from '../../components/schedule/LoadingState';
+import { NextClassCard } from '../../components/schedule/NextClassCard';
+import { OfflineNotice } from '../../components/schedule/OfflineNotice';
+import { OverlapSheet } from '../../components/schedule/OverlapSheet';
+import { ScheduleHeader } from '../../components/schedule/ScheduleHeader';
+import { TimezoneNote } from '../../components/schedule/TimezoneNote';
+import { useBookingFlow } from '../../components/schedule/useBookingFlow';
+import { Screen, useScrollProps } from '../../components/Screen';
+import { LAYOUT } from '../../constants/theme';
+import { useBookedClasses } from '../../hooks/useBookedClasses';
+import { useInbox } from '../../hooks/useInbox';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useMember } from '../../hooks/useMember';
+import { useSchedule, useSelectedDay } from '../../hooks/useSchedule';
+import { useServerTime } from '../../hooks/useServerTime';
+import { useStudioTime } from '../../hooks/useStudioTime';
+import { countFilters, EMPTY_FILTERS, filterClasses } from '../../utils/schedule';
+
+const CLOCK_INTERVAL_MS = 10_000;
+const PLACEHOLDER_HEIGHTS = Array(5).fill(CLASS_ROW_HEIGHT);
+
+function StudioSchedule({ navigation }) {
+  const now = useServerTime(CLOCK_INTERVAL_MS);
+  const studioTime = useStudioTime();
+  const isOffline = useIsOffline();
+  const todayKey = studioTime.getDayKey(now);
+  const [dayKey, setDayKey] = useSelectedDay(todayKey);
+  const schedule = useSchedule(dayKey, todayKey);
+  const { bookedClasses, refetch: refetchBookings } = useBookedClasses(now);
+  const inbox = useInbox();
+  const { requestBooking, isBookingPending, overlapSheetProps } = useBookingFlow();
+  const [filters, setFilters] = useState(EMPTY_FILTERS);
+  const [visibleSheet, setVisibleSheet] = useState(null);
+  const [checkInClassId, setCheckInClassId] = useState(null);
+  const scrollProps = useScrollProps({
+    onRefresh: () => Promise.all([schedule.refetch(), refetchBookings(), inbox.refetch()]),
+  });
+
+  const visibleClasses = filterClasses(schedule.dayClasses ?? [], filters);
+  const openClass = (classId) => navigation.navigate('ClassDetail', { classId });
+  const openLive = () => navigation.navigate('Live');
+  const closeSheet = () => setVisibleSheet(null);
+
+  function openCheckIn(classId) {
+    setCheckInClassId(classId);
+    setVisibleSheet('checkIn');
+  }
+
+  const header = (
+    <>
+      <ScheduleHeader
+        bookedClasses={bookedClasses}
+        filterCount={countFilters(filters)}
+        unreadCount={inbox.data?.unreadCount}
+        onOpenFilters={() => setVisibleSheet('filters')}
+        onOpenInbox={() => navigation.navigate('Inbox')}
+      />
+      {bookedClasses.length > 0 ? (
+        <NextClassCard
+          bookedClasses={bookedClasses}
+          onOpenClass={openClass}
+          onCheckIn={openCheckIn}
+          onOpenLive={openLive}
+          onOpenBookings={() => navigation.navigate('UpcomingBookings')}
+        />
+      ) : null}
+      <DayStrip dayKey={dayKey} todayKey={todayKey} bookedClasses={bookedClasses} onSelectDay={setDayKey} />
+      <DayHeading
+        dayKey={dayKey}
+        todayKey={todayKey}
+        classCount={visibleClasses.length}
+        onSelectDay={setDayKey}
+      />
+      <TimezoneNote instant={visibleClasses[0]?.startAt ?? now} />
+      {isOffline && visibleClasses.length > 0 ? (
+        <OfflineNotice message="You can book again once you reconnect." />
+      ) : null}
+    </>
+  );
+
+  const emptyState = schedule.dayClasses ? (
+    <EmptyDay
+      dayKey={dayKey}
+      todayKey={todayKey}
+      hiddenCount={schedule.dayClasses.length}
+      classes={filterClasses(schedule.loadedClasses, filters)}
+      onClearFilters={() => setFilters(EMPTY_FILTERS)}
+      onSelectDay={setDayKey}
+    />
+  ) : (
+    <LoadingState query={schedule} heights={PLACEHOLDER_HEIGHTS} label="Loading classes" />
+  );
+
+  return (
+    <Screen scroll={false}>
+      <FlatList
+        {...scrollProps}
+        data={visibleClasses}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={emptyState}
+        renderItem={({ item }) => (
+          <ClassRow
+            classSession={item}
+            now={now}
+            isOffline={isOffline}
+            isBookingPending={isBookingPending(item.id)}
+            onPress={() => openClass(item.id)}
+            onBook={() => requestBooking(item)}
+          />
+        )}
+      />
+      <FilterSheet
+        visible={visibleSheet === 'filters'}
+        classes={schedule.loadedClasses}
+        filters={filters}
+        matchCount={visibleClasses.length}
+        onChange={setFilters}
+        onClose={closeSheet}
+      />
+      <OverlapSheet {...overlapSheetProps} />
+      {checkInClassId ? (
+        <CheckInSheet
+          visible={visibleSheet === 'checkIn'}
+          classId={checkInClassId}
+          onOpenLive={openLive}
+          onClose={closeSheet}
+        />
+      ) : null}
+    </Screen>
+  );
 }
+
+export function ScheduleScreen({ navigation }) {
+  // The key discards the filters and the selected day of a previous home studio.
+  return <StudioSchedule key={useMember()?.homeStudioId} navigation={navigation} />;
+}
+
+const styles = StyleSheet.create({
+  header: { gap: LAYOUT.cardGap },
+});

@@ -1,0 +1,128 @@
+import { getDay, parseISO } from 'date-fns';
+import { memo, useMemo } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { CalendarProvider, WeekCalendar } from 'react-native-calendars';
+
+import { LAYOUT, MAX_FONT_SCALE, RADIUS, SPACING } from '../../constants/theme';
+import { useDependencies } from '../../context/DependenciesContext';
+import { createThemedStyles, useTheme } from '../../context/ThemeContext';
+import { useStudioTime } from '../../hooks/useStudioTime';
+import { holdsSpot } from '../../utils/classStatus';
+import { formatDayKey } from '../../utils/studioTime';
+import { AppText } from '../AppText';
+
+const DAY_HEIGHT = 60;
+const CALENDAR_THEME = { calendarBackground: 'transparent' };
+
+// WeekCalendar mounts about 80 days at once, so a day is a plain Pressable without an animation.
+function Day({ date, marking = {}, onPress }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { haptics } = useDependencies().services;
+  const { isSelected = false, isToday, hasSpot, hasBooking } = marking;
+  const dayKey = date.dateString;
+  const bookingLabel = hasBooking && (hasSpot ? 'booked' : 'on a waitlist');
+  const weekdayColor = isToday ? 'accent' : 'textSecondary';
+  const dotColor = hasSpot ? colors.accent : colors.warning;
+
+  function selectDay() {
+    haptics.signalSelection();
+    onPress(date);
+  }
+
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={[formatDayKey(dayKey, 'EEEE d MMMM'), isToday && 'today', bookingLabel]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={selectDay}
+      style={({ pressed }) => [styles.day, pressed && styles.pressedDay, isSelected && styles.selectedDay]}
+    >
+      <AppText
+        variant="label"
+        color={isSelected ? 'background' : weekdayColor}
+        compact
+        style={styles.weekday}
+      >
+        {formatDayKey(dayKey, 'EEE')}
+      </AppText>
+      <AppText variant="headline" color={isSelected ? 'background' : 'text'} tabular compact>
+        {formatDayKey(dayKey, 'd')}
+      </AppText>
+      <View
+        style={[styles.dot, hasBooking && { backgroundColor: isSelected ? colors.background : dotColor }]}
+      />
+    </Pressable>
+  );
+}
+
+function createMarkings({ dayKey, todayKey, bookedClasses, studioTime }) {
+  const markings = {};
+  const markDay = (key, marking) => Object.assign((markings[key] ??= {}), marking);
+  markDay(todayKey, { isToday: true });
+  markDay(dayKey, { isSelected: true });
+  for (const { startAt, booking } of bookedClasses) {
+    markDay(studioTime.getDayKey(startAt), {
+      hasBooking: true,
+      ...(holdsSpot(booking) && { hasSpot: true }),
+    });
+  }
+  return markings;
+}
+
+/** Seven days from the studio's today, paged by swiping. `onSelectDay` must keep its identity. */
+export const DayStrip = memo(function DayStrip({ dayKey, todayKey, bookedClasses, onSelectDay }) {
+  const styles = useStyles();
+  const studioTime = useStudioTime();
+  const { width, fontScale } = useWindowDimensions();
+  const stripWidth = width - 2 * LAYOUT.screenPadding;
+  const stripHeight = Math.ceil(DAY_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE.compact));
+  const markings = useMemo(
+    () => createMarkings({ dayKey, todayKey, bookedClasses, studioTime }),
+    [dayKey, todayKey, bookedClasses, studioTime],
+  );
+
+  return (
+    // WeekCalendar reads `firstDay` and its size only when it mounts.
+    <CalendarProvider
+      key={`${todayKey} ${stripWidth} ${stripHeight}`}
+      date={dayKey}
+      onDateChanged={onSelectDay}
+      style={styles.provider}
+    >
+      <WeekCalendar
+        testID="dayStrip"
+        firstDay={getDay(parseISO(todayKey))}
+        calendarWidth={stripWidth}
+        calendarHeight={stripHeight}
+        hideDayNames
+        allowShadow={false}
+        theme={CALENDAR_THEME}
+        markedDates={markings}
+        dayComponent={Day}
+        style={[styles.week, { height: stripHeight }]}
+      />
+    </CalendarProvider>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  provider: { flex: 0, flexBasis: 'auto', marginTop: SPACING.xs },
+  week: { marginTop: 0, marginBottom: 0, paddingLeft: 0, paddingRight: 0 },
+  day: {
+    flex: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xxs,
+    marginHorizontal: 1,
+    paddingTop: SPACING.xxs,
+    borderRadius: RADIUS.tile,
+  },
+  pressedDay: { backgroundColor: colors.neutralTint },
+  selectedDay: { backgroundColor: colors.text },
+  weekday: { letterSpacing: 0.2 },
+  dot: { width: 5, height: 5, borderRadius: RADIUS.pill },
+}));

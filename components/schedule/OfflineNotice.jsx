@@ -1,0 +1,6 @@
+import { Banner } from '../Banner';
+
+/** Says why the actions near it are disabled. */
+export function OfflineNotice({ message }) {
+  return <Banner tone="warning" icon="cloud-offline" title="You're offline." message={message} />;
+}

@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { RADIUS, SPACING } from '../../constants/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
+import { useSetWaitlistDeadline } from '../../hooks/useBookingMutations';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useStudioTime } from '../../hooks/useStudioTime';
+import { isWaitlisted } from '../../utils/classStatus';
+import { formatNumber } from '../../utils/format';
+import { listDeadlineOptions } from '../../utils/waitlistDeadlines';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { ListGroup, ListRow } from '../ListRow';
+import { OptionSheet } from '../OptionSheet';
+import { SectionHeader } from '../SectionHeader';
+import { useErrorToast } from './useErrorToast';
+
+function WaitlistOdds({ position, promotedCount, classCount }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.odds}>
+      <View aria-hidden style={styles.segments}>
+        {Array.from({ length: classCount }, (_, index) => (
+          <View key={index} style={[styles.segment, index < promotedCount && styles.promotedSegment]} />
+        ))}
+      </View>
+      <AppText variant="callout">
+        Position {position} got in {promotedCount} of the last {classCount} times
+      </AppText>
+    </View>
+  );
+}
+
+function WaitlistDeadline({ classSession, now }) {
+  const studioTime = useStudioTime();
+  const isOffline = useIsOffline();
+  const showError = useErrorToast();
+  const { mutate, isPending } = useSetWaitlistDeadline();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { id: bookingId, waitlistExpiresAt } = classSession.booking;
+  const deadline = waitlistExpiresAt
+    ? studioTime.formatDayAndTime(waitlistExpiresAt, now)
+    : 'When class starts';
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon="hourglass-outline"
+        title="Take me off if I'm not in"
+        subtitle={isPending ? 'Saving…' : deadline}
+        disabled={isOffline || isPending}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <OptionSheet
+        visible={isSheetVisible}
+        title="Take me off if I'm not in"
+        message="After this time we won't book you, so you can make other plans."
+        options={isSheetVisible ? listDeadlineOptions(classSession, now, studioTime) : []}
+        value={waitlistExpiresAt}
+        onSelect={(value) => mutate({ bookingId, waitlistExpiresAt: value }, { onError: showError })}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </ListGroup>
+  );
+}
+
+/** The member's waitlist position, or the one that joining would give, with its odds and deadline. */
+export function WaitlistCard({ classSession, now }) {
+  const styles = useStyles();
+  const { booking, waitlistCount, waitlistOdds } = classSession;
+  const isOnWaitlist = isWaitlisted(booking);
+  const position = isOnWaitlist ? booking.waitlistPos : waitlistCount + 1;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <SectionHeader
+          title="Waitlist"
+          detail={waitlistCount > 0 ? `${formatNumber(waitlistCount)} waiting` : 'Nobody waiting'}
+        />
+        <AppText variant="subtitle">
+          {isOnWaitlist ? "You're at" : "You'd be at"} position {formatNumber(position)}
+        </AppText>
+        <AppText variant="footnote" color="textSecondary">
+          When it&apos;s your turn, we book you and let you know.
+        </AppText>
+      </View>
+      {waitlistOdds?.position === position ? <WaitlistOdds {...waitlistOdds} /> : null}
+      {isOnWaitlist ? <WaitlistDeadline classSession={classSession} now={now} /> : null}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { gap: SPACING.md },
+  heading: { gap: SPACING.xs },
+  odds: { gap: SPACING.sm },
+  segments: { flexDirection: 'row', gap: SPACING.xs },
+  segment: { flex: 1, height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.track },
+  promotedSegment: { backgroundColor: colors.success },
+}));
