@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
 const TOKEN_KEY = 'sessionToken';
+const TOKENS_TO_REVOKE_KEY = 'tokensToRevoke';
 const INSTALLATION_MARKER_KEY = 'installationMarker';
 
 // Readable while the phone is locked during a ride, and never restored onto another phone.
@@ -21,4 +22,11 @@ export const tokenStorage = {
     await AsyncStorage.setItem(INSTALLATION_MARKER_KEY, 'true');
   },
   deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, KEYCHAIN_OPTIONS),
+
+  /** Tokens of signed-out sessions that the server still has to end, also those of an earlier installation. */
+  async getTokensToRevoke() {
+    return JSON.parse((await SecureStore.getItemAsync(TOKENS_TO_REVOKE_KEY, KEYCHAIN_OPTIONS)) ?? '[]');
+  },
+  setTokensToRevoke: (tokens) =>
+    SecureStore.setItemAsync(TOKENS_TO_REVOKE_KEY, JSON.stringify(tokens), KEYCHAIN_OPTIONS),
 };

@@ -40,3 +40,14 @@ it('rejects when the keychain read fails', async () => {
 
   await expect(tokenStorage.getToken()).rejects.toThrow('Keychain unavailable');
 });
+
+it('has no tokens to revoke at first', async () => {
+  expect(await tokenStorage.getTokensToRevoke()).toEqual([]);
+});
+
+it('keeps the tokens to revoke in the keychain, not in AsyncStorage', async () => {
+  await tokenStorage.setTokensToRevoke(['token-1', 'token-2']);
+  await AsyncStorage.clear();
+
+  expect(await tokenStorage.getTokensToRevoke()).toEqual(['token-1', 'token-2']);
+});
