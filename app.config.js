@@ -1,3 +1,6 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
 const { androidConfigFile, iosConfigFile, isCrashlyticsEnabled } = require('./firebase.config');
 const { version } = require('./package.json');
 
@@ -5,6 +8,8 @@ const BACKGROUND_COLOR = '#0B0E12';
 const ACCENT_COLOR = '#5AA9FF';
 
 const readApplicationId = () => process.env.APPLICATION_ID || 'com.pedalume.app';
+
+const readPrivacyPolicy = () => fs.readFileSync(path.join(__dirname, 'PRIVACY_POLICY.md'), 'utf8');
 
 function readApiUrl() {
   const apiUrl = process.env.API_URL?.trim().replace(/\/+$/, '');
@@ -102,5 +107,5 @@ module.exports = () => ({
     ],
     ...(isCrashlyticsEnabled ? firebasePlugins : []),
   ],
-  extra: { apiUrl: readApiUrl(), isCrashlyticsEnabled },
+  extra: { apiUrl: readApiUrl(), isCrashlyticsEnabled, privacyPolicy: readPrivacyPolicy() },
 });

@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createApiClient } from '../api/client';
 import { createQueryCache } from '../api/queryCache';
 import { createServerClock } from '../api/serverClock';
+import { createSessionRevoker } from '../api/sessionRevoker';
 import { createConnectivityStore, monitorConnectivity, selectIsOffline } from '../stores/connectivityStore';
 import { createSessionStore } from '../stores/sessionStore';
 import { createSettingsStore } from '../stores/settingsStore';
@@ -35,6 +36,7 @@ export function createDependencies(services) {
     onUnauthorized: () => sessionStore.getState().signOut(),
     onReachabilityChange: (isServerReachable) => connectivityStore.setState({ isServerReachable }),
   });
+  const sessionRevoker = createSessionRevoker({ apiClient, tokenStorage, onError });
   const { startLive, ...liveDependencies } = createLiveDependencies({
     services,
     apiClient,
@@ -52,6 +54,8 @@ export function createDependencies(services) {
       connectivityStore.subscribe((state) => onlineManager.setOnline(!selectIsOffline(state))),
       monitorConnectivity(connectivityStore, { network, checkHealth: apiClient.checkHealth }),
       appLifecycle.subscribe((isForeground) => focusManager.setFocused(isForeground)),
+      onlineManager.subscribe((isOnline) => isOnline && sessionRevoker.flush()),
+      focusManager.subscribe((isFocused) => isFocused && sessionRevoker.flush()),
       queryCache.startPersisting(),
       startLive(),
     ];
@@ -66,6 +70,7 @@ export function createDependencies(services) {
       settingsStore.persist.rehydrate(),
     ]);
     await sessionStore.getState().restore();
+    sessionRevoker.flush();
   }
 
   return {
@@ -74,6 +79,7 @@ export function createDependencies(services) {
     serverClock,
     queryClient: queryCache.queryClient,
     sessionStore,
+    sessionRevoker,
     settingsStore,
     connectivityStore,
     ...liveDependencies,

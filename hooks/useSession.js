@@ -1,7 +1,6 @@
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
-import { revokeSession } from '../api/session';
 import { useDependencies } from '../context/DependenciesContext';
 
 /** Returns 'restoring', 'signedOut' or 'signedIn'. */
@@ -16,11 +15,11 @@ export function useStartSession() {
 
 /** Returns the function that signs out. The phone forgets the session at once, also while offline. */
 export function useSignOut() {
-  const { apiClient, sessionStore } = useDependencies();
+  const { sessionRevoker, sessionStore } = useDependencies();
   return useCallback(async () => {
     const { token, signOut } = sessionStore.getState();
+    if (token) await sessionRevoker.enqueue(token);
     await signOut();
-    // The API client has reported a failure, and the member can do nothing about it.
-    if (token) revokeSession(apiClient, token).catch(() => undefined);
-  }, [apiClient, sessionStore]);
+    sessionRevoker.flush();
+  }, [sessionRevoker, sessionStore]);
 }

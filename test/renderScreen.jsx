@@ -9,7 +9,7 @@ const Stack = createNativeStackNavigator();
 
 // Destinations render nothing, so that a test asserts the route without loading that screen.
 const DESTINATION_NAMES = [
-  ...['SignIn', 'CreateAccount', 'ForgotPassword', 'StudioPicker', 'FirstRun'],
+  ...['SignIn', 'CreateAccount', 'ForgotPassword', 'StudioPicker', 'StudioCode', 'FirstRun'],
   ...['Tabs', 'Schedule', 'Live', 'History', 'Profile'],
   ...['ClassDetail', 'UpcomingBookings', 'Inbox', 'NotificationSettings', 'ConnectHeartRate', 'Privacy'],
   ...[
