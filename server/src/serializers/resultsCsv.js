@@ -1,5 +1,4 @@
 import { stringify } from 'csv-stringify/sync';
-import { formatInTimeZone } from 'date-fns-tz';
 
 const DISTANCE_UNITS = {
   metric: { symbol: 'km', kilometres: 1 },
@@ -12,6 +11,16 @@ function formatName(name) {
   return NUMBER_LIKE_PATTERN.test(name) ? `'${name}` : name;
 }
 
+// Reusing one formatter per time zone keeps a history of thousands of rides from blocking the event loop.
+const timeFormattersByZone = new Map();
+
+function formatTime(date, timeZone) {
+  if (!timeFormattersByZone.has(timeZone)) {
+    timeFormattersByZone.set(timeZone, new Intl.DateTimeFormat('en-GB', { timeStyle: 'short', timeZone }));
+  }
+  return timeFormattersByZone.get(timeZone).format(date);
+}
+
 function formatDistance(distanceKm, unit) {
   return distanceKm === null ? null : Number((distanceKm / unit.kilometres).toFixed(2));
 }
@@ -20,7 +29,7 @@ function formatDistance(distanceKm, unit) {
 function listColumns(distanceUnit) {
   return [
     ['Date', (result) => result.localDate],
-    ['Start time', (result) => formatInTimeZone(result.date, result.studio.timezone, 'HH:mm')],
+    ['Start time', (result) => formatTime(result.date, result.studio.timezone)],
     ['Class', (result) => formatName(result.classSession.name)],
     ['Class type', (result) => formatName(result.classType)],
     ['Instructor', (result) => formatName(result.instructor.name)],

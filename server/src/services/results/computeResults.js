@@ -1,10 +1,10 @@
 import { RIDER_STATUSES } from '../../models/Booking.js';
-import { Booking, PublishedTotals, RideSeries, SessionResult, Studio } from '../../models/index.js';
+import { Booking, PublishedTotals, SessionResult, Studio } from '../../models/index.js';
 import { getEffectiveMaxHr } from '../../utils/heartRateZones.js';
 import { assignRanks } from './assignRanks.js';
 import { getCalendarDate } from './calendarDates.js';
 import { lockMembers } from './lockMembers.js';
-import { EMPTY_SERIES, findRideSeries, mergeSampleRows } from './rideSeries.js';
+import { EMPTY_SERIES, findRideSeries, mergeSampleRows, saveRideSeries } from './rideSeries.js';
 import { computeRideTotals } from './rideTotals.js';
 import { extractSampleRows, findMemberIdsWithSampleRows } from './sampleRows.js';
 import { updateMilestones } from './updateMilestones.js';
@@ -40,6 +40,13 @@ async function findOrBuildResults(classSession, riders, transaction) {
   );
 }
 
+async function selectStaleResults(results, { classId, correctedMemberIds }, transaction) {
+  const computedMemberIds = results.filter((result) => !result.isNewRecord).map(({ memberId }) => memberId);
+  const uploadedMemberIds = await findMemberIdsWithSampleRows(classId, computedMemberIds, transaction);
+  const changedMemberIds = new Set([...correctedMemberIds, ...uploadedMemberIds]);
+  return results.filter((result) => result.isNewRecord || changedMemberIds.has(result.memberId));
+}
+
 /** Folds the rider's sample rows into the ride's series, and saves the series and the totals that follow from it. */
 async function recomputeRide(result, { classSession, publishedTotals }, transaction) {
   const storedSeries = result.isNewRecord ? EMPTY_SERIES : await findRideSeries(result.id, { transaction });
@@ -52,7 +59,7 @@ async function recomputeRide(result, { classSession, publishedTotals }, transact
     zoneMaxHr: result.zoneMaxHr,
   });
   await result.set(totals).save({ transaction });
-  await RideSeries.upsert({ ...series, resultId: result.id }, { returning: false, transaction });
+  await saveRideSeries(result.id, series, transaction);
 }
 
 /**
@@ -64,14 +71,7 @@ export async function computeResults(classSession, transaction, { correctedMembe
   const classId = classSession.id;
   const riders = await lockRiders(classId, transaction);
   const results = await findOrBuildResults(classSession, riders, transaction);
-  const riderIds = riders.map(({ id }) => id);
-  const changedMemberIds = new Set([
-    ...correctedMemberIds,
-    ...(await findMemberIdsWithSampleRows(classId, riderIds, transaction)),
-  ]);
-  const staleResults = results.filter(
-    (result) => result.isNewRecord || changedMemberIds.has(result.memberId),
-  );
+  const staleResults = await selectStaleResults(results, { classId, correctedMemberIds }, transaction);
   if (staleResults.length === 0) return;
 
   const classTotals = await PublishedTotals.findAll({ where: { classId }, transaction });

@@ -14,6 +14,8 @@ async function loadRiders(rankedRows) {
     where: { id: rankedRows.map(({ memberId }) => memberId) },
     attributes: ['id', 'fullName', 'displayName', 'photoKey'],
     include: 'privacy',
+    raw: true,
+    nest: true,
   });
   const membersById = new Map(members.map((member) => [member.id, member]));
   // A member may be erased between the two queries.

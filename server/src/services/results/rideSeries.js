@@ -1,3 +1,5 @@
+import { col, fn } from 'sequelize';
+import { selectRows } from '../../database/connection.js';
 import { RideSeries } from '../../models/index.js';
 
 export const EMPTY_SERIES = {
@@ -11,10 +13,33 @@ export const EMPTY_SERIES = {
   studioCalories: null,
 };
 
-/** Returns the ride's series as a plain object. Arrays that `attributes` leaves out are empty. */
-export async function findRideSeries(resultId, { attributes, transaction } = {}) {
-  const series = await RideSeries.findByPk(resultId, { attributes, transaction, raw: true });
+// The arrays travel as JSON in both directions, because the driver's array conversion takes several times the CPU.
+
+/** Returns the ride's series as a plain object. Whatever `attributes` leaves out, or the ride lacks, is empty. */
+export async function findRideSeries(resultId, { attributes = Object.keys(EMPTY_SERIES), transaction } = {}) {
+  const series = await RideSeries.findByPk(resultId, {
+    attributes: attributes.map((name) => [fn('to_json', col(RideSeries.getAttributes()[name].field)), name]),
+    raw: true,
+    transaction,
+  });
   return { ...EMPTY_SERIES, ...series };
+}
+
+export function saveRideSeries(resultId, series, transaction) {
+  return selectRows(
+    `INSERT INTO ride_series
+       (result_id, energy, power_w, cadence_rpm, speed_kmh, distance_km, studio_hr, strap_hr, studio_calories)
+     SELECT $resultId, series.*
+     FROM json_to_record($series) AS series (
+       energy float8[], "powerW" smallint[], "cadenceRpm" smallint[], "speedKmh" float8[], "distanceKm" float8[],
+       "studioHr" smallint[], "strapHr" smallint[], "studioCalories" float8)
+     ON CONFLICT (result_id) DO UPDATE SET
+       energy = excluded.energy, power_w = excluded.power_w, cadence_rpm = excluded.cadence_rpm,
+       speed_kmh = excluded.speed_kmh, distance_km = excluded.distance_km, studio_hr = excluded.studio_hr,
+       strap_hr = excluded.strap_hr, studio_calories = excluded.studio_calories`,
+    { resultId, series: JSON.stringify(series) },
+    { transaction },
+  );
 }
 
 function copyWithLength(readings, length) {

@@ -36,6 +36,10 @@ function getMilestoneKey({ kind, memberId, threshold, resultId }) {
   return kind === 'pb' ? resultId : `${memberId} ${kind} ${threshold}`;
 }
 
+function hasChanged(storedMilestone, { resultId, threshold }) {
+  return storedMilestone.resultId !== resultId || storedMilestone.threshold !== threshold;
+}
+
 async function setPersonalBestFlags(milestones, isPersonalBest, transaction) {
   const resultIds = milestones.filter(({ kind }) => kind === 'pb').map(({ resultId }) => resultId);
   await SessionResult.update({ isPersonalBest }, { where: { id: resultIds }, transaction });
@@ -51,7 +55,11 @@ export async function updateMilestones(memberIds, transaction) {
     { memberIds, ...MILESTONE_THRESHOLDS },
     { transaction },
   );
-  const storedMilestones = await Milestone.findAll({ where: { memberId: memberIds }, transaction });
+  const storedMilestones = await Milestone.findAll({
+    where: { memberId: memberIds },
+    raw: true,
+    transaction,
+  });
   const unmatchedByKey = new Map(
     storedMilestones.map((milestone) => [getMilestoneKey(milestone), milestone]),
   );
@@ -61,8 +69,11 @@ export async function updateMilestones(memberIds, transaction) {
     const key = getMilestoneKey(expectedMilestone);
     const storedMilestone = unmatchedByKey.get(key);
     unmatchedByKey.delete(key);
-    if (storedMilestone) await storedMilestone.update(expectedMilestone, { transaction });
-    else newMilestones.push(expectedMilestone);
+    if (!storedMilestone) {
+      newMilestones.push(expectedMilestone);
+    } else if (hasChanged(storedMilestone, expectedMilestone)) {
+      await Milestone.update(expectedMilestone, { where: { id: storedMilestone.id }, transaction });
+    }
   }
   const obsoleteMilestones = [...unmatchedByKey.values()];
 
