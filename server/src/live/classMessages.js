@@ -1,18 +1,29 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   serializeClassStateMessage,
-  serializeLeaderboardMessage,
   serializePrivacyAppliedMessage,
   serializeRankUpdateMessage,
   serializeSampleMessage,
 } from '../serializers/liveMessages.js';
+import { serializeLeaderboardEntry } from '../serializers/privacy.js';
 import { hasCurrentReadings } from '../services/samples/liveRides.js';
 import { encodeMessage } from './RiderConnection.js';
 
 // A snapshot is `{ classId, roster, rides, rankedRiders }`: what a class's sockets were last told.
 
-function encodeLeaderboard({ rankedRiders }, viewerId, publicUrl) {
-  return encodeMessage(serializeLeaderboardMessage(rankedRiders, { viewerId, publicUrl }));
+const entryTextsBySnapshot = new WeakMap();
+
+/** Viewers differ only in their own entry, so the JSON of the other entries is built once per snapshot. */
+function encodeLeaderboard(snapshot, viewerId, publicUrl) {
+  const formatEntry = (rider, viewerId) =>
+    JSON.stringify(serializeLeaderboardEntry(rider, { viewerId, publicUrl }));
+  const sharedTexts =
+    entryTextsBySnapshot.get(snapshot) ?? snapshot.rankedRiders.map((rider) => formatEntry(rider, null));
+  entryTextsBySnapshot.set(snapshot, sharedTexts);
+  const entryTexts = snapshot.rankedRiders.map((rider, index) =>
+    rider.member.id === viewerId ? formatEntry(rider, viewerId) : sharedTexts[index],
+  );
+  return Buffer.from(`{"type":"leaderboard","entries":[${entryTexts.join(',')}]}`);
 }
 
 function hasLeaderboardChanged(previous, current, publicUrl) {

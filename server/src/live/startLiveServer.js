@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { WebSocketServer } from 'ws';
-import { AUTH_SUBPROTOCOL, authenticateRider } from './authenticateRider.js';
 import { ChannelRegistry } from './ChannelRegistry.js';
 import { CLOSE_REASONS } from './closeReasons.js';
+import { AUTH_SUBPROTOCOL, createRiderAuthenticator } from './createRiderAuthenticator.js';
 import { createStrapSampleWriter } from './createStrapSampleWriter.js';
 import { RiderConnection } from './RiderConnection.js';
 import { startEventListener } from './startEventListener.js';
@@ -14,6 +14,7 @@ const TIMEOUT_CHECK_INTERVAL_MS = 500;
 /** Serves the WebSocket `/live` on `httpServer`. docs/live-protocol.md describes the protocol. */
 export async function startLiveServer(httpServer, { config, logger }) {
   const registry = new ChannelRegistry({ config, logger });
+  const authenticateRider = createRiderAuthenticator(logger);
   const strapSampleWriter = createStrapSampleWriter(logger);
   const eventListener = await startEventListener({
     databaseUrl: config.databaseUrl,
@@ -40,9 +41,7 @@ export async function startLiveServer(httpServer, { config, logger }) {
   async function handleUpgrade(request, tcpSocket, head) {
     tcpSocket.on('error', logSocketError);
     const { sessionEventCount } = registry;
-    const { rider, closeReason } = eventListener.isListening()
-      ? await authenticateRider(request, logger)
-      : {};
+    const { rider, closeReason } = eventListener.isListening() ? await authenticateRider(request) : {};
 
     webSocketServer.handleUpgrade(request, tcpSocket, head, (webSocket) => {
       webSocket.on('error', logSocketError);

@@ -1,5 +1,5 @@
 import { getCalories } from '../utils/calories.js';
-import { serializeLeaderboardEntry, serializePrivacySettings } from './privacy.js';
+import { serializePrivacySettings } from './privacy.js';
 import { serializeTimestamp } from './values.js';
 
 export function serializeClassStateMessage({ state, startedAt }) {
@@ -27,13 +27,6 @@ export function serializeSampleMessage(classId, ride) {
       calories: getCalories(ride),
       energy: ride.energy,
     },
-  };
-}
-
-export function serializeLeaderboardMessage(rankedRiders, { viewerId, publicUrl }) {
-  return {
-    type: 'leaderboard',
-    entries: rankedRiders.map((rider) => serializeLeaderboardEntry(rider, { viewerId, publicUrl })),
   };
 }
 

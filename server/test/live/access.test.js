@@ -46,6 +46,22 @@ describe('opening /live', () => {
     await expectRefusal({ classId, token: (await createTestMember()).token }, 4404);
   });
 
+  it('gives each of many simultaneous requests its own outcome', async () => {
+    const { classId, members, postSamples, connectRider } = await createLiveClass(server, {
+      riders: Array(10).fill({}),
+    });
+    await postSamples(...members.map((member) => createSample(member, 1)));
+
+    await Promise.all(
+      members.flatMap((member) => [
+        connectRider(member).then(async (socket) => {
+          expect((await socket.readMessage('sample')).sample.memberId).toBe(member.id);
+        }),
+        expectRefusal({ classId, token: 'unknown' }, 4401),
+      ]),
+    );
+  });
+
   it("admits a rider who checked in after the class's roster was cached", async () => {
     const { studio, classSession, members, connectRider } = await createLiveClass(server);
     await connectRider(members[0]);

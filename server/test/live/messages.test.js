@@ -109,12 +109,10 @@ describe('leaderboard and rankUpdate', () => {
 
     await postSamples(createSample(members[1], 3, { energy: 7.26 }));
 
-    await expect
-      .poll(() => socket.messages.at(-1).entries)
-      .toEqual([
-        [2, 1, 7.3],
-        [1, 2, 2],
-      ]);
+    expect((await socket.readMessage('rankUpdate')).entries).toEqual([
+      [2, 1, 7.3],
+      [1, 2, 2],
+    ]);
     expect(socket.messages.filter(({ type }) => type === 'leaderboard')).toHaveLength(1);
   });
 
