@@ -1,0 +1,49 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { getFinalLeaderboard, getResult, updateResult } from '../api/results';
+import { useDependencies } from '../context/DependenciesContext';
+import { queryKeys } from './queryKeys';
+import { flattenResultPages, resultListKey } from './useHistory';
+
+// A detail holds two readings per second of the ride, so it is neither persisted nor kept in memory for long.
+const DETAIL_GC_TIME_MS = 5 * 60_000;
+
+const createDetailKey = (resultId) => [...queryKeys.results, 'detail', resultId];
+
+/** `result` has the totals, which come from the cached list until `detailQuery` has data. */
+export function useResult(resultId) {
+  const { apiClient, queryClient } = useDependencies();
+  const detailQuery = useQuery({
+    queryKey: createDetailKey(resultId),
+    queryFn: () => getResult(apiClient, { resultId }),
+    gcTime: DETAIL_GC_TIME_MS,
+  });
+  const listData = queryClient.getQueryData(resultListKey);
+  const result =
+    detailQuery.data ?? (listData && flattenResultPages(listData).find(({ id }) => id === resultId));
+  return { result, detailQuery };
+}
+
+export function useFinalLeaderboard(classId) {
+  const { apiClient } = useDependencies();
+  return useQuery({
+    queryKey: [...queryKeys.results, 'leaderboard', classId],
+    queryFn: () => getFinalLeaderboard(apiClient, { classId }),
+    gcTime: DETAIL_GC_TIME_MS,
+  });
+}
+
+/** The mutation's variable is `isExcludedFromBests`. */
+export function useResultExclusion(resultId) {
+  const { apiClient, queryClient } = useDependencies();
+  return useMutation({
+    mutationFn: (isExcludedFromBests) => updateResult(apiClient, { resultId, isExcludedFromBests }),
+    onSuccess: (detail) => {
+      queryClient.setQueryData(createDetailKey(resultId), detail);
+    },
+    // The change can move other rides' bests, and a request that timed out may still have been applied.
+    onSettled: () => {
+      queryClient.invalidateQueries({ queryKey: queryKeys.results });
+    },
+  });
+}

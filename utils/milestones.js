@@ -1,0 +1,54 @@
+import { formatCount, formatNumber } from './format';
+
+const MAX_FEATURED_COUNT = 8;
+
+export const MILESTONE_ICONS = { classes: 'bicycle', energy: 'flash', pb: 'trophy' };
+
+export const isUpcoming = (milestone) => milestone.progress !== undefined;
+
+/** "50 classes", "10,000 kJ in total" or "Climb best: 479 kJ". */
+export function getMilestoneTitle({ kind, threshold, classType }) {
+  if (kind === 'pb') return `${classType} best: ${formatNumber(threshold)} kJ`;
+  if (kind === 'energy') return `${formatNumber(threshold)} kJ in total`;
+  return threshold === 1 ? 'First class' : formatCount(threshold, 'class', 'classes');
+}
+
+/** The two short lines of a milestone's tile. */
+export function getMilestoneTileTexts(milestone) {
+  const { kind, threshold, classType, progress } = milestone;
+  const value = formatNumber(threshold);
+  if (kind === 'pb') return { value: `${value} kJ`, caption: `${classType} best` };
+  if (kind === 'energy') {
+    const percent = Math.floor((progress / threshold) * 100);
+    return { value, caption: isUpcoming(milestone) ? `kJ · ${percent}%` : 'kJ total' };
+  }
+  if (isUpcoming(milestone)) return { value, caption: `${formatNumber(progress)} of ${value}` };
+  return threshold === 1 ? { value: '1st', caption: 'Class' } : { value, caption: 'Classes' };
+}
+
+/** "13 classes" or "1,250 kJ". Energy is rounded up, so that an unreached milestone never has zero left. */
+export function formatRemaining({ kind, threshold, progress }) {
+  const remaining = Math.ceil(threshold - progress);
+  return kind === 'classes' ? formatCount(remaining, 'class', 'classes') : `${formatNumber(remaining)} kJ`;
+}
+
+const isFirstOfItsKind = (milestone, index, milestones) =>
+  milestones.findIndex(
+    ({ kind, classType }) => kind === milestone.kind && classType === milestone.classType,
+  ) === index;
+
+/** Returns the next threshold of each kind, the one nearest to completion first. */
+export function listNextMilestones(upcoming) {
+  return upcoming
+    .filter(isFirstOfItsKind)
+    .sort((a, b) => b.progress / b.threshold - a.progress / a.threshold);
+}
+
+/** The latest milestone, then the next ones, then earlier ones that no later milestone has superseded. */
+export function listFeaturedMilestones({ items, upcoming }) {
+  const standing = items.filter(isFirstOfItsKind);
+  return [...standing.slice(0, 1), ...listNextMilestones(upcoming), ...standing.slice(1)].slice(
+    0,
+    MAX_FEATURED_COUNT,
+  );
+}
