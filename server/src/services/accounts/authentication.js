@@ -2,6 +2,7 @@ import { runInTransaction } from '../../database/connection.js';
 import { publishSessionsEnded } from '../../database/events.js';
 import { runLiveStatement } from '../../database/livePool.js';
 import { Member, Session, Studio } from '../../models/index.js';
+import { createBatchQueue } from '../../utils/createBatchQueue.js';
 import { UnauthorizedError } from '../../utils/errors.js';
 import { generateToken, hashToken } from '../../utils/tokens.js';
 
@@ -32,12 +33,26 @@ export function endSession(session) {
   });
 }
 
+async function findSessionsByTokenHashes(queueKey, tokenHashes) {
+  const include = { model: Member, as: 'member' };
+  const rows = await Session.findAll({ where: { tokenHash: tokenHashes }, include, raw: true, nest: true });
+  const rowsByTokenHash = new Map(rows.map((row) => [row.tokenHash, row]));
+  // Each request gets its own instances, since two requests may carry one token and change its member.
+  return tokenHashes.map((tokenHash) => {
+    const row = rowsByTokenHash.get(tokenHash);
+    if (!row) return null;
+    const session = Session.build({ ...row }, { isNewRecord: false, raw: true });
+    session.member = Member.build({ ...row.member }, { isNewRecord: false, raw: true });
+    return session;
+  });
+}
+
+// Simultaneous lookups share one query, so that a rush of requests does not queue for the whole pool.
+const enqueueSessionLookup = createBatchQueue(findSessionsByTokenHashes);
+
 /** Returns the session with its `member`, or null. */
 export function findSessionByToken(token) {
-  return Session.findOne({
-    where: { tokenHash: hashToken(token) },
-    include: { model: Member, as: 'member' },
-  });
+  return enqueueSessionLookup('sessions', hashToken(token));
 }
 
 /** Runs on the live pool, since every sample batch waits for it. */
