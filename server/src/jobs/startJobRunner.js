@@ -1,4 +1,4 @@
-import { EventEmitter } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { run } from 'graphile-worker';
 import { startHeartbeat } from './heartbeat.js';
@@ -10,8 +10,7 @@ const RESTART_DELAY_MS = 1000;
  * Runs one worker pool until `signal` aborts or one of its queue queries fails. Such a query may have left a job
  * locked that nothing runs. Retiring the pool ends its heartbeat, and so gets that job unlocked.
  */
-async function runWorkerPool(dependencies, signal) {
-  const events = new EventEmitter();
+async function runWorkerPool(dependencies, events, signal) {
   let stopHeartbeat;
   events.once('pool:create', ({ workerPool }) => {
     stopHeartbeat = startHeartbeat(workerPool.id, dependencies.logger, dependencies.heartbeatOptions);
@@ -32,12 +31,19 @@ async function runWorkerPool(dependencies, signal) {
 }
 
 async function runUntilAborted(dependencies, signal) {
+  const runningPools = new Set();
   while (!signal.aborted) {
-    await runWorkerPool(dependencies, signal).catch((error) => {
+    const events = new EventEmitter();
+    const poolStopped = runWorkerPool(dependencies, events, signal).catch((error) => {
       dependencies.logger.error({ err: error }, 'Job runner failed');
     });
+    runningPools.add(poolStopped);
+    poolStopped.then(() => runningPools.delete(poolStopped));
+    // The next pool does not wait for a retiring one to finish its running jobs.
+    await Promise.race([poolStopped, once(events, 'pool:gracefulShutdown')]);
     if (!signal.aborted) await sleep(RESTART_DELAY_MS);
   }
+  await Promise.all(runningPools);
 }
 
 /**

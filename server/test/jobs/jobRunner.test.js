@@ -132,3 +132,17 @@ it('recovers from a database outage and reruns the job that it left locked', asy
   await waitForEmptyQueue();
   expect(sendPush).toHaveBeenCalledTimes(2);
 });
+
+it('runs new jobs after a database outage while an earlier job is still running', async () => {
+  const { databaseUrl, disconnect, reconnect } = await startDatabaseProxy();
+  const { sendPush, finishFirstPush } = await startRunnerWithPendingPush({ databaseUrl });
+  disconnect();
+  // An idle worker polls every 2 s, and so meets the outage.
+  await sleep(2500);
+  reconnect();
+
+  await enqueuePush();
+
+  await vi.waitFor(() => expect(sendPush).toHaveBeenCalledTimes(2), WAIT_OPTIONS);
+  finishFirstPush();
+});
