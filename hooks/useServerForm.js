@@ -15,6 +15,7 @@ export function useServerForm({ schema, defaultValues, errorFields = {}, onSubmi
   const { haptics } = useDependencies().services;
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const [submitError, setSubmitError] = useState(null);
+  const [hasSucceeded, setHasSucceeded] = useState(false);
   const { isSubmitting } = form.formState;
 
   function showError(error) {
@@ -28,6 +29,7 @@ export function useServerForm({ schema, defaultValues, errorFields = {}, onSubmi
   async function sendValues(values) {
     try {
       await onSubmit(values);
+      setHasSucceeded(true);
     } catch (error) {
       haptics.signalFailure();
       showError(error);
@@ -46,6 +48,7 @@ export function useServerForm({ schema, defaultValues, errorFields = {}, onSubmi
     control: form.control,
     submit,
     isSubmitting,
+    hasSucceeded,
     submitError,
     getNextFieldProps: (name) => ({
       returnKeyType: 'next',

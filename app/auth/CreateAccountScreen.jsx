@@ -41,6 +41,11 @@ export function CreateAccountScreen({ navigation, route }) {
         />
         <SubmitError error={submitError} />
         <Button label="Create account" loading={isSubmitting} onPress={submit} />
+        <Button
+          label="Read the privacy policy"
+          variant="text"
+          onPress={() => navigation.navigate('PrivacyPolicy')}
+        />
       </FormBody>
       <DiscardChangesGuard
         hasChanges={form.formState.isDirty}

@@ -30,7 +30,7 @@ export function ForgotPasswordScreen({ navigation, route }) {
         onBack={navigation.goBack}
         footer={
           <>
-            <Button label="Back to sign in" onPress={() => navigation.goBack()} />
+            <Button label="Done" onPress={() => navigation.goBack()} />
             <Button label="Send it again" variant="text" onPress={() => setRecipient(null)} />
           </>
         }

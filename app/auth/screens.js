@@ -1,3 +1,4 @@
+import { PrivacyPolicyScreen } from '../profile/PrivacyPolicyScreen';
 import { CreateAccountScreen } from './CreateAccountScreen';
 import { FirstRunScreen } from './FirstRunScreen';
 import { ForgotPasswordScreen } from './ForgotPasswordScreen';
@@ -9,6 +10,7 @@ export const signedOutScreens = [
   { name: 'SignIn', component: SignInScreen },
   { name: 'CreateAccount', component: CreateAccountScreen },
   { name: 'ForgotPassword', component: ForgotPasswordScreen },
+  { name: 'PrivacyPolicy', component: PrivacyPolicyScreen },
 ];
 
 export const studioSelectionScreens = [
