@@ -34,6 +34,15 @@ function omitFailure(query) {
   return { ...query, state: { ...query.state, status: 'success', error: null, fetchFailureReason: null } };
 }
 
+// An infinite query stores only its first `meta.persistedPageCount` pages, however far the member has scrolled.
+function omitLaterPages(query) {
+  const pageCount = query.meta.persistedPageCount;
+  if (pageCount === undefined) return query;
+  const { pages, pageParams } = query.state.data;
+  const data = { pages: pages.slice(0, pageCount), pageParams: pageParams.slice(0, pageCount) };
+  return { ...query, state: { ...query.state, data } };
+}
+
 function selectNewestQueries(queries, maxBytes) {
   const encoder = new TextEncoder();
   const newestFirst = [...queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
@@ -50,7 +59,10 @@ function selectNewestQueries(queries, maxBytes) {
 }
 
 function serializeCache({ clientState, ...metadata }) {
-  const queries = selectNewestQueries(clientState.queries.map(omitFailure), MAX_CACHE_BYTES);
+  const queries = selectNewestQueries(
+    clientState.queries.map(omitFailure).map(omitLaterPages),
+    MAX_CACHE_BYTES,
+  );
   return JSON.stringify({ ...metadata, clientState: { queries, mutations: [] } });
 }
 
