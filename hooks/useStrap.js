@@ -20,3 +20,8 @@ export function useStrap() {
 export function useStrapHeartRate() {
   return useStore(useDependencies().strapStore, (state) => state.hr);
 }
+
+/** Returns whether the strap delivers a reading, without rendering the caller again for each one. */
+export function useHasStrapReading() {
+  return useStore(useDependencies().strapStore, (state) => state.hr !== null);
+}

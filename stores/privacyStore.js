@@ -13,11 +13,11 @@ export function createPrivacyStore({ savePrivacy }) {
     ...INITIAL_STATE,
 
     /**
-     * Resolves with whether the server confirmed `changes`. Requests run in sequence, and each repeats the
-     * unconfirmed changes before it, so that a later success cannot hide an earlier failure.
+     * Resolves with whether this request was confirmed. Requests run in sequence, and each repeats the
+     * pending changes before it, so that a later success cannot hide an earlier failure.
      */
     updatePrivacy(changes) {
-      const pendingChanges = { ...get().failure?.changes, ...get().pendingChanges, ...changes };
+      const pendingChanges = { ...get().pendingChanges, ...changes };
       const isLatestRequest = () => get().pendingChanges === pendingChanges;
       set({ pendingChanges, failure: null });
 

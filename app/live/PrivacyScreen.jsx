@@ -1,0 +1,47 @@
+import { PrivacyToggles } from '../../components/live/PrivacyToggles';
+import { UnappliedPrivacyBanner } from '../../components/live/UnappliedPrivacyBanner';
+import { LeaderboardPreview } from '../../components/profile/LeaderboardPreview';
+import { Screen } from '../../components/Screen';
+import { SkeletonList } from '../../components/Skeleton';
+import { StateView } from '../../components/StateView';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useMember } from '../../hooks/useMember';
+import { usePrivacy } from '../../hooks/usePrivacy';
+
+export function PrivacyScreen({ navigation }) {
+  const member = useMember();
+  const isOffline = useIsOffline();
+  const { privacy, isError, refetch, pendingChanges, failure, updatePrivacy } = usePrivacy();
+
+  function renderContent() {
+    if (!privacy && isError) return <StateView kind={isOffline ? 'offline' : 'error'} onAction={refetch} />;
+    if (!privacy) return <SkeletonList heights={[106, 66, 240]} label="Loading privacy settings" />;
+    return (
+      <>
+        <LeaderboardPreview member={member} privacy={privacy} />
+        <PrivacyToggles
+          member={member}
+          privacy={privacy}
+          pendingChanges={pendingChanges}
+          onChange={updatePrivacy}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title="Privacy"
+      eyebrow="Changes apply during class too"
+      isOffline={isOffline}
+      onBack={navigation.goBack}
+      footer={
+        failure ? (
+          <UnappliedPrivacyBanner error={failure.error} onRetry={() => updatePrivacy(failure.changes)} />
+        ) : null
+      }
+    >
+      {renderContent()}
+    </Screen>
+  );
+}
