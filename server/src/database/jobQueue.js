@@ -14,12 +14,12 @@ export function enqueueJob(
   );
 }
 
-/** Adds one immediately due job per payload, in one statement. */
-export function enqueueJobs(taskName, payloads, { transaction }) {
+/** Adds `jobs`, each `{ payload, jobKey }` and immediately due, in one statement. */
+export function enqueueJobs(taskName, jobs, { transaction }) {
   return selectRows(
-    `SELECT job.id FROM json_array_elements($payloads::json) AS payloads (payload),
-       graphile_worker.add_job($taskName, payloads.payload, run_at := $runAt) AS job`,
-    { taskName, payloads: JSON.stringify(payloads), runAt: new Date() },
+    `SELECT job.id FROM json_to_recordset($jobs::json) AS jobs (payload json, "jobKey" text),
+       graphile_worker.add_job($taskName, jobs.payload, run_at := $runAt, job_key := jobs."jobKey") AS job`,
+    { taskName, jobs: JSON.stringify(jobs), runAt: new Date() },
     { transaction },
   );
 }

@@ -1,5 +1,5 @@
 import { addHours, subMinutes } from 'date-fns';
-import { Notification } from '../../src/models/index.js';
+import { notifyMembers } from '../../src/services/notifications/notifyMembers.js';
 import { createTestImage, registerTestMember } from './accountFactories.js';
 import { createTestBooking, createTestClass, createTestMember, createTestStudio } from './factories.js';
 import { createTestResult, insertStrapSamples } from './resultFactories.js';
@@ -40,17 +40,15 @@ export async function createCompleteMember(server, { studio, ...registration }) 
   await createTestResult({ member, studio: await createTestStudio(), energy: 300 });
   await createTestResult({ member, studio, samples: [{ powerW: 200 }, { powerW: 220, energy: 0.4 }] });
   await addPendingSamples(server.createClient(studio), { studio, member });
-  const { id: classId } = await addWaitlistEntry(client, studio);
-  await Notification.create({
-    memberId: member.id,
-    classId,
-    kind: 'reminder',
-    title: 'Soon',
-    body: 'In 1 hour',
-  });
   await client
     .put('/me/device')
     .send({ platform: 'ios', token: `device-${member.id}` })
     .expect(204);
+  const classSession = await addWaitlistEntry(client, studio);
+  await notifyMembers(classSession, [{ memberId: member.id }], () => ({
+    kind: 'reminder',
+    title: 'Soon',
+    body: 'In 1 hour',
+  }));
   return member.reload();
 }

@@ -25,9 +25,10 @@ export async function notifyMembers(classSession, bookings, createMessage, trans
     where: { memberId: [...notificationIdsByMemberId.keys()], deviceToken: { [Op.ne]: null } },
     transaction,
   });
-  const payloads = sessions.map((session) => ({
-    notificationId: notificationIdsByMemberId.get(session.memberId),
-    sessionId: session.id,
-  }));
-  await enqueueJobs('deliverPush', payloads, { transaction });
+  const jobs = sessions.map(({ id: sessionId, memberId }) => {
+    const notificationId = notificationIdsByMemberId.get(memberId);
+    // Erasure finds a member's pending jobs by the ids in their keys.
+    return { payload: { notificationId, sessionId }, jobKey: `deliverPush:${notificationId}:${sessionId}` };
+  });
+  await enqueueJobs('deliverPush', jobs, { transaction });
 }
