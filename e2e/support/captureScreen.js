@@ -2,6 +2,7 @@ import { mkdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
+const LAYOUT_DELAY_MS = 250;
 const SETTLE_DELAY_MS = 600;
 
 // The last variant is the default one, so the page ends as it began.
@@ -33,6 +34,9 @@ export async function captureScreen(page, name) {
   await mkdir(`${OUTPUT_DIRECTORY}/variants`, { recursive: true });
   const images = [];
   for (const { colorScheme, width, height } of VARIANTS) {
+    // An open sheet adopts a new window height only when its own width changes afterwards.
+    await page.setViewportSize({ width: width + 1, height });
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(SETTLE_DELAY_MS);
