@@ -39,7 +39,8 @@ function createRequestLogger(logger) {
   });
 }
 
-export function createApp(dependencies) {
+/** Returns an app that logs, authenticates and validates each request, and then passes it to `routers`. */
+export function createAppWithRouters(dependencies, routers) {
   const { config, logger, extraMiddleware = [], validateResponses = false } = dependencies;
   const app = express();
   app.set('trust proxy', config.trustedProxies);
@@ -61,14 +62,16 @@ export function createApp(dependencies) {
     }),
     refuseInfiniteQueryValues,
   );
+  app.use(routers, handleError);
+  return app;
+}
 
-  app.use(
+export function createApp(dependencies) {
+  return createAppWithRouters(dependencies, [
     createHealthRouter(),
     createLiveRouters(dependencies),
     createBookingRouters(dependencies),
     createResultRouters(dependencies),
     createAccountRouters(dependencies),
-  );
-  app.use(handleError);
-  return app;
+  ]);
 }
