@@ -20,6 +20,7 @@ import { useBookedClasses } from '../../hooks/useBookedClasses';
 import { useInbox } from '../../hooks/useInbox';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMember } from '../../hooks/useMember';
+import { usePushNotifications } from '../../hooks/usePushNotifications';
 import { useSchedule, useSelectedDay } from '../../hooks/useSchedule';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useStudioTime } from '../../hooks/useStudioTime';
@@ -141,6 +142,8 @@ function StudioSchedule({ navigation }) {
 }
 
 export function ScheduleScreen({ navigation }) {
+  // This tab stays mounted for the whole session.
+  usePushNotifications();
   // The key discards the filters and the selected day of a previous home studio.
   return <StudioSchedule key={useMember()?.homeStudioId} navigation={navigation} />;
 }
