@@ -1,4 +1,4 @@
-import { memberSchema, notificationPageSchema } from './generated/schemas';
+import { notificationPageSchema } from './generated/schemas';
 
 export function listNotifications(apiClient, cursor) {
   return apiClient.get('/me/notifications', { searchParams: { cursor }, schema: notificationPageSchema });
@@ -6,10 +6,6 @@ export function listNotifications(apiClient, cursor) {
 
 export function markNotificationsRead(apiClient, notificationIds) {
   return apiClient.post('/me/notifications/read', { json: { notificationIds } });
-}
-
-export function setRemindersEnabled(apiClient, remindersEnabled) {
-  return apiClient.put('/me', { json: { remindersEnabled }, schema: memberSchema });
 }
 
 export function registerDevice(apiClient, { platform, token }) {

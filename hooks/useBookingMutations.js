@@ -5,11 +5,10 @@ import { useDependencies } from '../context/DependenciesContext';
 import { invalidateClasses, storeBooking } from './classCache';
 
 function useBookingMutation(sendRequest) {
-  const { apiClient, queryClient, services } = useDependencies();
+  const { apiClient, queryClient } = useDependencies();
   return useMutation({
     mutationFn: (variables) => sendRequest(apiClient, variables),
     onSuccess: (booking) => storeBooking(queryClient, booking),
-    onError: () => services.haptics.signalFailure(),
     // A refusal also means that the cached class is out of date.
     onSettled: () => invalidateClasses(queryClient),
   });

@@ -21,7 +21,7 @@ async function fetchClassDetail({ apiClient, queryClient }, classId) {
  */
 export function useClassDetail(classId, queryOptions) {
   const dependencies = useDependencies();
-  const { error, refetch } = useQuery({
+  const { error, isError, refetch } = useQuery({
     queryKey: getClassDetailKey(classId),
     queryFn: () => fetchClassDetail(dependencies, classId),
     meta: { persist: true },
@@ -31,5 +31,5 @@ export function useClassDetail(classId, queryOptions) {
   });
   const isNotFound = error?.status === 404;
   const classSession = isNotFound ? undefined : getCachedClass(dependencies.queryClient, classId);
-  return { classSession, isNotFound, error, refetch };
+  return { classSession, isNotFound, error, isError, refetch };
 }

@@ -45,7 +45,7 @@ export function useSchedule(dayKey, todayKey) {
   const firstWeekKey = getWeekStartKey(getPageStartKey(dayKey, todayKey));
   const firstWeek = useClassWeek(firstWeekKey, dayKey);
   const secondWeek = useClassWeek(addDaysToKey(firstWeekKey, DAYS_PER_WEEK), dayKey);
-  const { data, error, refetch } = getWeekStartKey(dayKey) === firstWeekKey ? firstWeek : secondWeek;
+  const { data, error, isError, refetch } = getWeekStartKey(dayKey) === firstWeekKey ? firstWeek : secondWeek;
 
   const dayClasses = useMemo(
     () => data && selectClassesInRange(data, studioTime.getDayRange(dayKey)),
@@ -55,5 +55,5 @@ export function useSchedule(dayKey, todayKey) {
     () => [...(firstWeek.data ?? []), ...(secondWeek.data ?? [])],
     [firstWeek.data, secondWeek.data],
   );
-  return { dayClasses, loadedClasses, error, refetch };
+  return { dayClasses, loadedClasses, error, isError, refetch };
 }

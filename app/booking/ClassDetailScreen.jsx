@@ -1,12 +1,10 @@
-import { useState } from 'react';
-
 import { AddToCalendarButton } from '../../components/schedule/AddToCalendarButton';
 import { BikeCard } from '../../components/schedule/BikeCard';
 import { CancelBookingSheet } from '../../components/schedule/CancelBookingSheet';
 import { CheckInSheet } from '../../components/schedule/CheckInSheet';
 import { ClassActions } from '../../components/schedule/ClassActions';
 import { InstructorCard } from '../../components/schedule/InstructorCard';
-import { LoadingState } from '../../components/schedule/LoadingState';
+import { PendingContent } from '../../components/history/PendingContent';
 import { MissingBikeMap } from '../../components/schedule/MissingBikeMap';
 import { OverlapSheet } from '../../components/schedule/OverlapSheet';
 import { TimezoneNote } from '../../components/schedule/TimezoneNote';
@@ -20,6 +18,7 @@ import { useFocusedPolling } from '../../hooks/useFocusedPolling';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMember } from '../../hooks/useMember';
 import { useServerTime } from '../../hooks/useServerTime';
+import { useSheet } from '../../hooks/useSheet';
 import { useStudioTime } from '../../hooks/useStudioTime';
 import {
   getClassStatus,
@@ -53,7 +52,7 @@ function ClassStats({ classSession, now }) {
   );
 }
 
-function ClassDetail({ query, navigation }) {
+function ClassDetail({ query, navigation, onOpenSchedule }) {
   const { classSession } = query;
   const { id, name, startAt, endAt, room, booking, bikeMap, resultId } = classSession;
   const now = useServerTime();
@@ -61,14 +60,14 @@ function ClassDetail({ query, navigation }) {
   const isOffline = useIsOffline();
   const hasNumberedBikes = useMember()?.homeStudio?.hasNumberedBikes;
   const { requestBooking, isBookingPending, overlapSheetProps } = useBookingFlow();
-  const [visibleSheet, setVisibleSheet] = useState(null);
+  const cancelSheet = useSheet();
+  const checkInSheet = useSheet();
 
   const status = getClassStatus(classSession, now);
   const showsWaitlist = status === 'waitlisted' || (status === 'full' && !isWaitlistFull(classSession));
   const showsBikes =
     hasNumberedBikes && (status === 'available' || (holdsSpot(booking) && !isOver(classSession, now)));
   const openLive = () => navigation.popTo('Tabs', { screen: 'Live' });
-  const closeSheet = () => setVisibleSheet(null);
 
   return (
     <>
@@ -89,9 +88,10 @@ function ClassDetail({ query, navigation }) {
             now={now}
             isBookingPending={isBookingPending(id)}
             onBook={() => requestBooking(classSession)}
-            onCancel={() => setVisibleSheet('cancel')}
-            onCheckIn={() => setVisibleSheet('checkIn')}
+            onCancel={cancelSheet.open}
+            onCheckIn={checkInSheet.open}
             onOpenLive={openLive}
+            onOpenSchedule={onOpenSchedule}
             onOpenResult={() => navigation.navigate('SessionDetail', { resultId })}
           />
         }
@@ -100,21 +100,14 @@ function ClassDetail({ query, navigation }) {
         <ClassStats classSession={classSession} now={now} />
         {showsWaitlist ? <WaitlistCard classSession={classSession} now={now} /> : null}
         <InstructorCard classSession={classSession} />
-        {showsBikes && bikeMap ? <BikeCard classSession={classSession} now={now} /> : null}
+        {showsBikes && bikeMap ? (
+          <BikeCard bikeMap={bikeMap} booking={booking} isClassUpcoming={isUpcoming(classSession, now)} />
+        ) : null}
         {showsBikes && bikeMap === undefined ? <MissingBikeMap query={query} booking={booking} /> : null}
       </Screen>
       <OverlapSheet {...overlapSheetProps} />
-      <CancelBookingSheet
-        visible={visibleSheet === 'cancel'}
-        classSession={classSession}
-        onClose={closeSheet}
-      />
-      <CheckInSheet
-        visible={visibleSheet === 'checkIn'}
-        classId={id}
-        onOpenLive={openLive}
-        onClose={closeSheet}
-      />
+      <CancelBookingSheet {...cancelSheet.props} classSession={classSession} />
+      <CheckInSheet sheet={checkInSheet} classId={id} onOpenLive={openLive} />
     </>
   );
 }
@@ -122,8 +115,10 @@ function ClassDetail({ query, navigation }) {
 export function ClassDetailScreen({ navigation, route }) {
   const { classId } = route.params;
   const query = useClassDetail(classId, useFocusedPolling());
+  const openSchedule = () => navigation.popTo('Tabs', { screen: 'Schedule' });
   // A tapped notification can replace `classId` on the open screen; the key closes the old class's sheets.
-  if (query.classSession) return <ClassDetail key={classId} query={query} navigation={navigation} />;
+  if (query.classSession)
+    return <ClassDetail key={classId} query={query} navigation={navigation} onOpenSchedule={openSchedule} />;
 
   return (
     <Screen onBack={navigation.goBack}>
@@ -133,10 +128,10 @@ export function ClassDetailScreen({ navigation, route }) {
           title="This class isn't available"
           message="It's not on your home studio's schedule."
           actionLabel="See the schedule"
-          onAction={() => navigation.popTo('Tabs', { screen: 'Schedule' })}
+          onAction={openSchedule}
         />
       ) : (
-        <LoadingState query={query} heights={PLACEHOLDER_HEIGHTS} label="Loading class" />
+        <PendingContent query={query} heights={PLACEHOLDER_HEIGHTS} label="class" />
       )}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { createBookingRoutes, createClass, getInstantInMinutes, NOW } from '../../test/bookingFactories';
@@ -20,7 +20,7 @@ async function renderClass(attributes, routes) {
 }
 
 const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => fireEvent.press(await findButton(name));
+const pressButton = async (name) => fireEventAsync.press(await findButton(name));
 
 describe('an open class', () => {
   it("shows the spots left and the member's best", async () => {
@@ -86,7 +86,7 @@ describe('a booked class', () => {
   it('lets the member pick a bike', async () => {
     await renderClass({ booking: {} });
 
-    fireEvent.press(await screen.findByLabelText('Bike 7, free'));
+    await fireEventAsync.press(await screen.findByLabelText('Bike 7, free'));
 
     expect(await screen.findByLabelText('Bike 7, yours')).toBeChecked();
   });
@@ -185,7 +185,7 @@ describe('a full class', () => {
     const { classSession } = await renderClass(waitlisted);
 
     await pressButton(/^Take me off/);
-    fireEvent.press(await screen.findByText('1 h before class'));
+    await fireEventAsync.press(await screen.findByText('1 h before class'));
 
     await findButton("Take me off if I'm not in, Today at 19:00");
     await waitFor(() => expect(classSession.booking.waitlistExpiresAt).toBe(getInstantInMinutes(60)));

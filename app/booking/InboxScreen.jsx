@@ -1,7 +1,7 @@
 import { FlatList } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
-import { LoadingState } from '../../components/schedule/LoadingState';
+import { PendingContent } from '../../components/history/PendingContent';
 import { NotificationRow } from '../../components/schedule/NotificationRow';
 import { Screen, useScrollProps } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -59,7 +59,7 @@ export function InboxScreen({ navigation }) {
               message="Reminders, waitlist spots and changes to your classes will appear here."
             />
           ) : (
-            <LoadingState query={inbox} heights={Array(4).fill(ROW_HEIGHT)} label="Loading inbox" />
+            <PendingContent query={inbox} heights={Array(4).fill(ROW_HEIGHT)} label="inbox" />
           )
         }
       />

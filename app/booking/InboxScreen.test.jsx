@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import { createNotification, NOW } from '../../test/bookingFactories';
@@ -50,7 +50,7 @@ it("opens an entry's class", async () => {
   const notification = createNotification({ readAt: NOW });
   const { navigation } = await renderInbox([notification]);
 
-  fireEvent.press(await screen.findByText("You're in"));
+  await fireEventAsync.press(await screen.findByText("You're in"));
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'ClassDetail',
@@ -65,7 +65,7 @@ it('loads the next page at the end of the list', async () => {
   );
   await screen.findByText("You're in");
 
-  fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
+  await fireEventAsync(screen.UNSAFE_getByType(FlatList), 'endReached');
 
   expect(await screen.findByText('Class moved')).toBeOnTheScreen();
 });

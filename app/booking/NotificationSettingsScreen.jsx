@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { NotificationPermissionCard } from '../../components/schedule/NotificationPermissionCard';
 import { OfflineNotice } from '../../components/schedule/OfflineNotice';
-import { useErrorToast } from '../../components/schedule/useErrorToast';
+import { useErrorToast } from '../../components/profile/useErrorToast';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { ToggleRow } from '../../components/ToggleRow';
@@ -12,7 +12,7 @@ import { SPACING } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMember } from '../../hooks/useMember';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
-import { useSetReminders } from '../../hooks/useSetReminders';
+import { useUpdateProfile } from '../../hooks/useProfile';
 
 const PERMISSION_EYEBROWS = {
   granted: 'On for this phone',
@@ -25,7 +25,7 @@ export function NotificationSettingsScreen({ navigation }) {
   const isOffline = useIsOffline();
   const showError = useErrorToast();
   const { permission, requestPermission } = useNotificationPermission();
-  const { mutate: setReminders, isPending, variables: pendingValue } = useSetReminders();
+  const { mutate: updateProfile, isPending, variables: pendingChanges } = useUpdateProfile();
 
   return (
     <Screen title="Notifications" eyebrow={PERMISSION_EYEBROWS[permission] ?? ''} onBack={navigation.goBack}>
@@ -38,9 +38,9 @@ export function NotificationSettingsScreen({ navigation }) {
           icon="alarm-outline"
           title="Class reminders"
           subtitle="An hour before each class you've booked"
-          value={isPending ? pendingValue : Boolean(member?.remindersEnabled)}
+          value={isPending ? pendingChanges.remindersEnabled : Boolean(member?.remindersEnabled)}
           disabled={isOffline || isPending}
-          onValueChange={(value) => setReminders(value, { onError: showError })}
+          onValueChange={(remindersEnabled) => updateProfile({ remindersEnabled }, { onError: showError })}
         />
       </ListGroup>
       <SectionHeader title="Always included" />

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createMember } from '../../test/factories';
 import { createErrorResponse } from '../../test/fakeApi';
@@ -12,7 +12,7 @@ it('turns reminders off', async () => {
   const routes = { 'PUT /me': ({ body }) => ({ ...member, ...body }) };
   const { sessionStore } = await renderScreen(NotificationSettingsScreen, { member, routes });
 
-  fireEvent.press(getToggle());
+  await fireEventAsync.press(getToggle());
 
   await waitFor(() => expect(sessionStore.getState().member.remindersEnabled).toBe(false));
   expect(getToggle()).not.toBeChecked();
@@ -23,7 +23,7 @@ it('keeps reminders on when the change fails', async () => {
     routes: { 'PUT /me': createErrorResponse(429, { reason: 'Too many requests' }) },
   });
 
-  fireEvent.press(getToggle());
+  await fireEventAsync.press(getToggle());
 
   await screen.findByText('Too many requests');
   await waitFor(() => expect(getToggle()).toBeChecked());
@@ -32,7 +32,7 @@ it('keeps reminders on when the change fails', async () => {
 it('asks for permission', async () => {
   await renderScreen(NotificationSettingsScreen);
 
-  fireEvent.press(await screen.findByText('Turn on notifications'));
+  await fireEventAsync.press(await screen.findByText('Turn on notifications'));
 
   expect(await screen.findByText('On for this phone')).toBeOnTheScreen();
 });
@@ -41,8 +41,8 @@ it("leads to the phone's settings once permission is denied", async () => {
   const { services } = await renderScreen(NotificationSettingsScreen);
   services.pushNotifications.setPromptResult('denied');
 
-  fireEvent.press(await screen.findByText('Turn on notifications'));
-  fireEvent.press(await screen.findByText('Open Settings'));
+  await fireEventAsync.press(await screen.findByText('Turn on notifications'));
+  await fireEventAsync.press(await screen.findByText('Open Settings'));
 
   expect(services.device.openSettingsCount).toBe(1);
 });

@@ -1,7 +1,7 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { CLASS_ROW_HEIGHT, ClassRow } from '../../components/schedule/ClassRow';
-import { LoadingState } from '../../components/schedule/LoadingState';
+import { PendingContent } from '../../components/history/PendingContent';
 import { TimezoneNote } from '../../components/schedule/TimezoneNote';
 import { Screen, useScrollProps } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -67,7 +67,7 @@ export function UpcomingBookingsScreen({ navigation }) {
               onAction={() => navigation.popTo('Tabs', { screen: 'Schedule' })}
             />
           ) : (
-            <LoadingState query={query} heights={PLACEHOLDER_HEIGHTS} label="Loading bookings" />
+            <PendingContent query={query} heights={PLACEHOLDER_HEIGHTS} label="bookings" />
           )
         }
       />

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createBookingRoutes, createClass, NOW } from '../../test/bookingFactories';
 import { renderScreen } from '../../test/renderScreen';
@@ -28,7 +28,7 @@ it('gives the position of a waitlist entry', async () => {
 it('leads to the schedule when there are none', async () => {
   const { navigation } = await renderBookings([]);
 
-  fireEvent.press(await screen.findByText('Find a class'));
+  await fireEventAsync.press(await screen.findByText('Find a class'));
 
   expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Tabs', params: { screen: 'Schedule' } });
 });

@@ -7,7 +7,7 @@ import { DayHeading } from '../../components/schedule/DayHeading';
 import { DayStrip } from '../../components/schedule/DayStrip';
 import { EmptyDay } from '../../components/schedule/EmptyDay';
 import { FilterSheet } from '../../components/schedule/FilterSheet';
-import { LoadingState } from '../../components/schedule/LoadingState';
+import { PendingContent } from '../../components/history/PendingContent';
 import { NextClassCard } from '../../components/schedule/NextClassCard';
 import { OfflineNotice } from '../../components/schedule/OfflineNotice';
 import { OverlapSheet } from '../../components/schedule/OverlapSheet';
@@ -23,6 +23,7 @@ import { useMember } from '../../hooks/useMember';
 import { usePushNotifications } from '../../hooks/usePushNotifications';
 import { useSchedule, useSelectedDay } from '../../hooks/useSchedule';
 import { useServerTime } from '../../hooks/useServerTime';
+import { useSheet } from '../../hooks/useSheet';
 import { useStudioTime } from '../../hooks/useStudioTime';
 import { countFilters, EMPTY_FILTERS, filterClasses } from '../../utils/schedule';
 
@@ -40,7 +41,8 @@ function StudioSchedule({ navigation }) {
   const inbox = useInbox();
   const { requestBooking, isBookingPending, overlapSheetProps } = useBookingFlow();
   const [filters, setFilters] = useState(EMPTY_FILTERS);
-  const [visibleSheet, setVisibleSheet] = useState(null);
+  const filterSheet = useSheet();
+  const checkInSheet = useSheet();
   const [checkInClassId, setCheckInClassId] = useState(null);
   const scrollProps = useScrollProps({
     onRefresh: () => Promise.all([schedule.refetch(), refetchBookings(), inbox.refetch()]),
@@ -49,11 +51,10 @@ function StudioSchedule({ navigation }) {
   const visibleClasses = filterClasses(schedule.dayClasses ?? [], filters);
   const openClass = (classId) => navigation.navigate('ClassDetail', { classId });
   const openLive = () => navigation.navigate('Live');
-  const closeSheet = () => setVisibleSheet(null);
 
   function openCheckIn(classId) {
     setCheckInClassId(classId);
-    setVisibleSheet('checkIn');
+    checkInSheet.open();
   }
 
   const header = (
@@ -62,7 +63,7 @@ function StudioSchedule({ navigation }) {
         bookedClasses={bookedClasses}
         filterCount={countFilters(filters)}
         unreadCount={inbox.data?.unreadCount}
-        onOpenFilters={() => setVisibleSheet('filters')}
+        onOpenFilters={filterSheet.open}
         onOpenInbox={() => navigation.navigate('Inbox')}
       />
       {bookedClasses.length > 0 ? (
@@ -98,7 +99,7 @@ function StudioSchedule({ navigation }) {
       onSelectDay={setDayKey}
     />
   ) : (
-    <LoadingState query={schedule} heights={PLACEHOLDER_HEIGHTS} label="Loading classes" />
+    <PendingContent query={schedule} heights={PLACEHOLDER_HEIGHTS} label="classes" />
   );
 
   return (
@@ -121,21 +122,15 @@ function StudioSchedule({ navigation }) {
         )}
       />
       <FilterSheet
-        visible={visibleSheet === 'filters'}
+        {...filterSheet.props}
         classes={schedule.loadedClasses}
         filters={filters}
         matchCount={visibleClasses.length}
         onChange={setFilters}
-        onClose={closeSheet}
       />
       <OverlapSheet {...overlapSheetProps} />
       {checkInClassId ? (
-        <CheckInSheet
-          visible={visibleSheet === 'checkIn'}
-          classId={checkInClassId}
-          onOpenLive={openLive}
-          onClose={closeSheet}
-        />
+        <CheckInSheet sheet={checkInSheet} classId={checkInClassId} onOpenLive={openLive} />
       ) : null}
     </Screen>
   );

@@ -1,5 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Dimensions, ScrollView } from 'react-native';
 
+import { LAYOUT } from '../../constants/theme';
 import {
   createBookingRoutes,
   createClass,
@@ -25,12 +27,12 @@ function renderSchedule(classes, { routes, ...options } = {}) {
 const pressLabel = async (label) => fireEvent.press(await screen.findByLabelText(label));
 const pressText = async (text) => fireEvent.press(await screen.findByText(text));
 
-// The strip's list renders its days once it has a size.
-function layOutDayStrip() {
-  const [scrollView] = screen
-    .getByTestId('dayStrip')
-    .findAll((node) => node.props.horizontal && node.props.onLayout);
-  fireEvent(scrollView, 'layout', { nativeEvent: { layout: { width: 718, height: 78 } } });
+// The strip renders its days once the native list reports its size and its scroll to today's page, the 51st.
+async function layOutDayStrip() {
+  const width = Dimensions.get('window').width - 2 * LAYOUT.screenPadding;
+  const list = within(screen.getByTestId('dayStrip')).UNSAFE_getByType(ScrollView);
+  await fireEventAsync(list, 'layout', { nativeEvent: { layout: { width, height: 78 } } });
+  await fireEventAsync.scroll(list, { nativeEvent: { contentOffset: { x: 50 * width, y: 0 } } });
 }
 
 it("lists today's classes with their time, instructor, room and count", async () => {
@@ -65,7 +67,7 @@ it('leads from an empty day to the next one with classes', async () => {
 
 it('marks a booked day on the strip and selects it', async () => {
   await renderSchedule([createClass({ startsInMinutes: 2 * DAY_MINUTES, booking: {} })]);
-  layOutDayStrip();
+  await layOutDayStrip();
 
   await pressLabel('Thursday 14 January, booked');
 
@@ -195,14 +197,15 @@ describe('booking from the list', () => {
   });
 });
 
-it('paints from the stored cache before any response', async () => {
-  const { services } = await renderSchedule([createClass()]);
+it('paints from the stored cache without a successful response', async () => {
+  const classSession = createClass();
+  const { services } = await renderSchedule([classSession]);
   const readStoredValues = async () =>
     (await services.keyValueStorage.multiGet(await services.keyValueStorage.getAllKeys())).join();
-  await waitFor(async () => expect(await readStoredValues()).toContain('Power Climb'), { timeout: 5000 });
+  await waitFor(async () => expect(await readStoredValues()).toContain(classSession.id), { timeout: 5000 });
   await screen.unmountAsync();
 
-  await renderSchedule([], { member: null });
+  await renderSchedule([], { member: null, routes: { 'GET /classes': createErrorResponse(400) } });
 
   expect(screen.getByText('Power Climb')).toBeOnTheScreen();
 });

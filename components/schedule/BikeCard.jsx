@@ -1,42 +1,37 @@
-import { useCallback } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useDependencies } from '../../context/DependenciesContext';
 import { usePickBike } from '../../hooks/useBookingMutations';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { holdsSpot, isUpcoming } from '../../utils/classStatus';
+import { holdsSpot } from '../../utils/classStatus';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { SectionHeader } from '../SectionHeader';
 import { BikeLegend, BikeMap } from './BikeMap';
-import { useErrorToast } from './useErrorToast';
+import { useErrorToast } from '../profile/useErrorToast';
 
-function getHint(classSession, now) {
-  const { booking } = classSession;
-  if (!isUpcoming(classSession, now)) return null;
-  if (!holdsSpot(booking)) return 'Once you have a spot, you can pick your bike here.';
-  return booking.bikeNumber ? null : "Tap a free bike, or we'll give you one when you check in.";
+function getHint(booking) {
+  if (!holdsSpot(booking)) return 'Book first, then pick your bike.';
+  return booking.bikeNumber ? null : 'Tap a free bike, or get one at check-in.';
 }
 
-export function BikeCard({ classSession, now }) {
+// Memoised, since Class Detail renders every second.
+export const BikeCard = memo(function BikeCard({ bikeMap, booking, isClassUpcoming }) {
   const { haptics } = useDependencies().services;
   const isOffline = useIsOffline();
   const showError = useErrorToast();
   const { mutate, isPending, variables } = usePickBike();
-  const { bikeMap, booking } = classSession;
-  const bookingId = booking?.id;
-  const canPick = holdsSpot(booking) && isUpcoming(classSession, now);
-  const hint = getHint(classSession, now);
+  const canPick = holdsSpot(booking) && isClassUpcoming;
+  const hint = isClassUpcoming ? getHint(booking) : null;
 
-  const pickBike = useCallback(
-    (bikeNumber) =>
-      mutate(
-        { bookingId, bikeNumber },
-        { onSuccess: () => haptics.signalConfirmation(), onError: showError },
-      ),
-    [bookingId, haptics, mutate, showError],
-  );
+  function pickBike(bikeNumber) {
+    mutate(
+      { bookingId: booking.id, bikeNumber },
+      { onSuccess: haptics.signalConfirmation, onError: showError },
+    );
+  }
 
   return (
     <Card style={styles.card}>
@@ -57,7 +52,7 @@ export function BikeCard({ classSession, now }) {
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },

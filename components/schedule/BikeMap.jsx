@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { ActivityIndicator, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { applyOpacity, LAYOUT, RADIUS, SPACING } from '../../constants/theme';
@@ -34,7 +33,7 @@ function BikeContent({ number, status, isPending }) {
 }
 
 // A room can have 500 bikes, so a bike is a plain Pressable without an animation.
-const Bike = memo(function Bike({ number, status, width, isPending, isEnabled, onPick }) {
+function Bike({ number, status, width, isPending, isEnabled, onPick }) {
   const styles = useStyles();
   return (
     <Pressable
@@ -48,7 +47,7 @@ const Bike = memo(function Bike({ number, status, width, isPending, isEnabled, o
       <BikeContent number={number} status={status} isPending={isPending} />
     </Pressable>
   );
-});
+}
 
 export function BikeLegend() {
   const styles = useStyles();
@@ -67,13 +66,7 @@ export function BikeLegend() {
 }
 
 /** The room, for a full-width Card. A layout too wide for 44 pt bikes scrolls sideways. */
-export const BikeMap = memo(function BikeMap({
-  bikeMap,
-  ownBikeNumber,
-  pendingBikeNumber,
-  isEnabled,
-  onPick,
-}) {
+export function BikeMap({ bikeMap, ownBikeNumber, pendingBikeNumber, isEnabled, onPick }) {
   const styles = useStyles();
   const availableWidth = useWindowDimensions().width - 2 * (LAYOUT.screenPadding + LAYOUT.cardPadding);
   const rows = listBikeRows(bikeMap, ownBikeNumber);
@@ -118,7 +111,7 @@ export const BikeMap = memo(function BikeMap({
       ) : null}
     </>
   );
-});
+}
 
 const useStyles = createThemedStyles(({ colors, isDark }) => ({
   scroll: { marginHorizontal: -LAYOUT.cardPadding },

@@ -18,7 +18,7 @@ function getTexts({ name, booking, waitlistCount }) {
   }
   return {
     title: 'Cancel your booking?',
-    message: `Your spot in ${name} ${waitlistCount > 0 ? 'goes to the next rider on the waitlist' : 'opens up for someone else'}.`,
+    message: `Your spot in ${name} ${waitlistCount > 0 ? 'goes to the next rider on the waitlist' : 'will be released'}.`,
     confirmLabel: 'Cancel booking',
     cancelLabel: 'Keep my spot',
     confirmation: 'Booking cancelled.',
@@ -47,7 +47,12 @@ export function CancelBookingSheet({ visible, classSession, onClose }) {
       loading={isPending}
       disabled={isOffline}
       error={isOffline ? "You're offline." : errorMessage}
-      onConfirm={() => mutate({ bookingId: classSession.booking.id }, { onSuccess: handleCancelled })}
+      onConfirm={() =>
+        mutate(
+          { bookingId: classSession.booking.id },
+          { onSuccess: handleCancelled, onError: haptics.signalFailure },
+        )
+      }
       onClose={onClose}
       onHidden={reset}
     />

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
@@ -41,6 +41,7 @@ function BookingCode({ bookingId }) {
 }
 
 function CheckInButton({ bookingId }) {
+  const { haptics } = useDependencies().services;
   const isOffline = useIsOffline();
   const { mutate, isPending, error } = useCheckIn();
   return (
@@ -53,7 +54,7 @@ function CheckInButton({ bookingId }) {
         label="Check in from my phone"
         loading={isPending}
         disabled={isOffline}
-        onPress={() => mutate({ bookingId })}
+        onPress={() => mutate({ bookingId }, { onError: haptics.signalFailure })}
       />
     </>
   );
@@ -87,28 +88,19 @@ function describeUnavailableCheckIn({ state, booking, checkInOpensAt }, now) {
   return 'Ask at the front desk. They can still check you in.';
 }
 
-/** The booking's QR code and the in-app check-in. While visible it polls, to notice a scan at the desk. */
-export function CheckInSheet({ visible, classId, onOpenLive, onClose }) {
+/**
+ * The booking's QR code and the in-app check-in; `sheet` is the result of `useSheet`. While visible it polls, to
+ * notice a scan at the desk.
+ */
+export function CheckInSheet({ sheet, classId, onOpenLive }) {
+  const { props: sheetProps } = sheet;
+  const { visible, onClose } = sheetProps;
   const now = useServerTime();
   const { formatTime } = useStudioTime();
   const { classSession } = useClassDetail(classId, {
     enabled: visible,
     refetchInterval: SCAN_POLL_INTERVAL_MS,
   });
-  // Live opens after the closing animation, since opening it can unmount this sheet.
-  const isLiveRequestedRef = useRef(false);
-
-  function requestLive() {
-    isLiveRequestedRef.current = true;
-    onClose();
-  }
-
-  function handleHidden() {
-    if (isLiveRequestedRef.current) onOpenLive();
-    isLiveRequestedRef.current = false;
-  }
-
-  const sheetProps = { visible, onClose, onHidden: handleHidden };
   if (!classSession) return <Sheet {...sheetProps} visible={false} />;
 
   const { booking, checkInClosesAt } = classSession;
@@ -120,7 +112,7 @@ export function CheckInSheet({ visible, classId, onOpenLive, onClose }) {
         title="You're checked in"
         footer={
           <>
-            <Button label="Go to Live" icon="pulse" onPress={requestLive} />
+            <Button label="Go to Live" icon="pulse" onPress={() => sheet.close(onOpenLive)} />
             <Button label="Done" variant="secondary" onPress={onClose} />
           </>
         }

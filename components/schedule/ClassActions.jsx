@@ -23,7 +23,10 @@ function getMainButton({ classSession, now, isOffline, isBookingPending, handler
     return { label: 'Check In', icon: 'qr-code', onPress: handlers.onCheckIn };
 
   const status = getClassStatus(classSession, now);
-  if (status !== 'available' && status !== 'full') return null;
+  if (status === 'booked' || status === 'waitlisted') return null;
+  if (status === 'started' || status === 'cancelled') {
+    return { label: 'Find another class', variant: 'secondary', onPress: handlers.onOpenSchedule };
+  }
   return {
     label: status === 'full' ? 'Join Waitlist' : 'Book',
     loading: isBookingPending,
@@ -47,20 +50,18 @@ export function ClassActions({ classSession, now, isBookingPending, onCancel, ..
     <>
       <ClassNotice classSession={classSession} now={now} />
       {hasDisabledAction ? <OfflineNotice /> : null}
-      {canCancel || mainButton ? (
-        <View style={styles.row}>
-          {canCancel ? (
-            <Button
-              label={status === 'waitlisted' ? 'Leave Waitlist' : 'Cancel'}
-              variant="destructive"
-              disabled={isOffline}
-              onPress={onCancel}
-              style={mainButton ? styles.sideButton : styles.mainButton}
-            />
-          ) : null}
-          {mainButton ? <Button {...mainButton} style={styles.mainButton} /> : null}
-        </View>
-      ) : null}
+      <View style={styles.row}>
+        {canCancel ? (
+          <Button
+            label={status === 'waitlisted' ? 'Leave Waitlist' : 'Cancel'}
+            variant="destructive"
+            disabled={isOffline}
+            onPress={onCancel}
+            style={mainButton ? styles.sideButton : styles.mainButton}
+          />
+        ) : null}
+        {mainButton ? <Button {...mainButton} style={styles.mainButton} /> : null}
+      </View>
     </>
   );
 }

@@ -54,9 +54,9 @@ function getNotice(classSession, now, studioTime) {
   if (isBeforeBookingWindow(classSession, now)) {
     return {
       icon: 'time',
-      title: 'Booking opens in',
+      title: 'Booking opens',
       message: studioTime.formatDayAndTime(bookingOpensAt, now),
-      detail: formatCountdown(bookingOpensAt, now),
+      detail: `in ${formatCountdown(bookingOpensAt, now)}`,
     };
   }
   if (status === 'full' && isWaitlistFull(classSession)) {

@@ -131,7 +131,7 @@ const styles = StyleSheet.create({
     paddingLeft: LAYOUT.cardPadding,
   },
   time: { minWidth: 54, gap: SPACING.xxs },
-  timeWithPeriod: { minWidth: 70, gap: SPACING.xxs },
+  timeWithPeriod: { minWidth: 73, gap: SPACING.xxs },
   texts: { flex: 1 },
   struckThrough: { textDecorationLine: 'line-through' },
   occupancy: {

@@ -14,7 +14,7 @@ import { Card } from '../Card';
 import { ListGroup, ListRow } from '../ListRow';
 import { OptionSheet } from '../OptionSheet';
 import { SectionHeader } from '../SectionHeader';
-import { useErrorToast } from './useErrorToast';
+import { useErrorToast } from '../profile/useErrorToast';
 
 function WaitlistOdds({ position, promotedCount, classCount }) {
   const styles = useStyles();
@@ -83,7 +83,7 @@ export function WaitlistCard({ classSession, now }) {
           {isOnWaitlist ? "You're at" : "You'd be at"} position {formatNumber(position)}
         </AppText>
         <AppText variant="footnote" color="textSecondary">
-          When it&apos;s your turn, we book you and let you know.
+          We book you as soon as it&apos;s your turn.
         </AppText>
       </View>
       {waitlistOdds?.position === position ? <WaitlistOdds {...waitlistOdds} /> : null}

@@ -11,7 +11,8 @@ test('a new member joins by code and books a class from the schedule', async ({
   const page = await openApp({ member: await createMember({ studio: null }) });
 
   await page.getByLabel('Join code').fill(studio.joinCode);
-  await page.getByRole('button', { name: /^Join/ }).click();
+  await getButton(page, 'Join studio').click();
+  await getButton(page, 'Skip').click();
   await getBookChip(page).click();
 
   await expect(getClassRow(page)).toContainText('Booked');

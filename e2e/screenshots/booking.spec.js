@@ -9,12 +9,17 @@ import {
   getButton,
   getClassRow,
   getTimeInMinutes,
+  MINUTE_MS,
   test,
 } from '../support/booking.js';
 import { captureScreen } from '../support/captureScreen.js';
 
 const DESCRIPTION = 'Three long climbs at rising resistance, with short recoveries between them.';
 const LONG_NAME = 'Saturday Morning Ultra Endurance Mountain Stage with Live DJ';
+
+function roundDownToFiveMinutes(date) {
+  return new Date(date - (date % (5 * MINUTE_MS)));
+}
 
 async function capture(page, name, visibleText) {
   await expect(page.getByText(visibleText).filter({ visible: true }).first()).toBeVisible();
@@ -43,13 +48,13 @@ async function createBusyDay({ studio, member, createMember, createClass }) {
       classType: name.split(' ')[0],
       instructorId: id,
       description: DESCRIPTION,
-      startsInMinutes,
+      startAt: roundDownToFiveMinutes(getTimeInMinutes(startsInMinutes)),
       ...attributes,
     });
   const fullRoom = { room: 'Studio 2', durationMin: 30, capacity: 18, bookedCount: 18 };
 
-  await addClass('Rhythm Ride', jonas, -34, { bookedCount: 27 });
-  const climb = await addClass('Power Climb', maya, 26);
+  await addClass('Rhythm Ride', jonas, -60, { bookedCount: 27 });
+  const climb = await addClass('Power Climb', maya, 30);
   const sprint = await addClass('Sprint Intervals', ade, 150, fullRoom);
   await addClass('Endurance', maya, 60, { durationMin: 60, bookedCount: 11 });
   await addClass('Recovery Spin', jonas, 240, fullRoom);
@@ -113,9 +118,9 @@ test('class detail of other classes', async ({ studio, member, createMember, cre
   await createBusyDay({ studio, member, createMember, createClass });
   const page = await openSchedule();
   for (const [className, name, visibleText] of [
-    ['Endurance', 'class-available', 'Once you have a spot'],
+    ['Endurance', 'class-available', 'Book first'],
     ['Recovery Spin', 'class-full', 'Join Waitlist'],
-    ['Night Ride', 'class-opening-later', 'Booking opens in'],
+    ['Night Ride', 'class-opening-later', 'Booking opens'],
     ['Tempo', 'class-cancelled', 'The studio cancelled'],
     ['Rhythm Ride', 'class-started', 'This class has started'],
   ]) {
