@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { Dimensions, ScrollView } from 'react-native';
 
 import { LAYOUT } from '../../constants/theme';
@@ -24,8 +24,8 @@ function renderSchedule(classes, { routes, ...options } = {}) {
   });
 }
 
-const pressLabel = async (label) => fireEvent.press(await screen.findByLabelText(label));
-const pressText = async (text) => fireEvent.press(await screen.findByText(text));
+const pressLabel = async (label) => fireEventAsync.press(await screen.findByLabelText(label));
+const pressText = async (text) => fireEventAsync.press(await screen.findByText(text));
 
 // The strip renders its days once the native list reports its size and its scroll to today's page, the 51st.
 async function layOutDayStrip() {

@@ -76,6 +76,16 @@ export function BikeMap({ bikeMap, ownBikeNumber, pendingBikeNumber, isEnabled, 
 
   return (
     <>
+      {isScrollable ? (
+        <AppText variant="footnote" color="textSecondary">
+          Swipe sideways to see the whole room.
+        </AppText>
+      ) : null}
+      <View style={styles.instructor}>
+        <AppText variant="caption" color="textSecondary" compact>
+          Instructor
+        </AppText>
+      </View>
       <ScrollView
         horizontal
         scrollEnabled={isScrollable}
@@ -83,11 +93,6 @@ export function BikeMap({ bikeMap, ownBikeNumber, pendingBikeNumber, isEnabled, 
         contentContainerStyle={styles.scrollContent}
       >
         <View role="radiogroup" aria-label="Bikes" style={styles.rows}>
-          <View style={styles.instructor}>
-            <AppText variant="caption" color="textSecondary" compact>
-              Instructor
-            </AppText>
-          </View>
           {rows.map((bikes) => (
             <View key={bikes[0].number} style={styles.row}>
               {bikes.map((bike) => (
@@ -104,11 +109,6 @@ export function BikeMap({ bikeMap, ownBikeNumber, pendingBikeNumber, isEnabled, 
           ))}
         </View>
       </ScrollView>
-      {isScrollable ? (
-        <AppText variant="footnote" color="textSecondary" align="center">
-          Swipe sideways to see the whole room.
-        </AppText>
-      ) : null}
     </>
   );
 }
@@ -120,7 +120,6 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
   row: { flexDirection: 'row', justifyContent: 'center', gap: BIKE_GAP },
   instructor: {
     alignSelf: 'center',
-    marginBottom: SPACING.xxs,
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.small,
