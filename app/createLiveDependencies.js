@@ -1,5 +1,6 @@
 import { putPrivacy } from '../api/privacy';
 import { queryKeys } from '../hooks/queryKeys';
+import { upcomingBookingsKey } from '../hooks/useUpcomingBookings';
 import { createPairedSensorStorage } from '../live/pairedSensorStorage';
 import { createRideConnection } from '../live/rideConnection';
 import { deleteSampleQueue } from '../live/sampleQueue';
@@ -73,9 +74,19 @@ export function createLiveDependencies({
       if (openClassId) rideConnection.joinClass(state.booking.classSession);
       else rideConnection.leaveClass();
     }
-    if (state.classState && previousState.classState && state.classState !== previousState.classState) {
-      [queryKeys.bookings, queryKeys.classes].forEach(invalidateQuery);
+    if (previousState.classState && state.classState && state.classState !== previousState.classState) {
+      handleClassStateChange(state);
     }
+  }
+
+  function handleClassStateChange({ classState, booking }) {
+    // Until the refresh arrives, the cached booking would open the ended ride again.
+    if (isFinalState(classState)) {
+      queryClient.setQueryData(upcomingBookingsKey, (bookings) =>
+        bookings?.filter(({ id }) => id !== booking.id),
+      );
+    }
+    [queryKeys.bookings, queryKeys.classes].forEach(invalidateQuery);
   }
 
   function connectMember(memberId) {

@@ -6,7 +6,7 @@ import { ConnectHeartRateScreen } from './ConnectHeartRateScreen';
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function pressButton(name) {
-  await fireEvent.press(screen.getByRole('button', { name }));
+  fireEvent.press(screen.getByRole('button', { name }));
   await advanceTime(2000);
 }
 

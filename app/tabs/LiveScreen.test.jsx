@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { queryKeys } from '../../hooks/queryKeys';
 import { FEED_TIMEOUT_MS } from '../../stores/liveStore';
 import { createMember, createUuid } from '../../test/factories';
+import { createErrorResponse } from '../../test/fakeApi';
 import {
   CLASS_ID,
   createBestRide,
@@ -170,6 +171,16 @@ describe('at the end', () => {
       }),
     );
     expect(queryClient.getQueryState(queryKeys.results).isInvalidated).toBe(true);
+  });
+
+  it('does not reopen the finished ride while the bookings fail to refresh', async () => {
+    const { api, navigation, liveStore, sendMessage } = await renderRide({
+      progress: { resultId: createUuid() },
+    });
+    api.setRoutes({ 'GET /me/bookings': createErrorResponse(500) });
+    await sendMessage(createClassStateMessage('finished', getClassTime(600)));
+    await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('SessionDetail'));
+    expect(liveStore.getState().booking).toBeNull();
   });
 
   it('holds the summary back while another screen is open', async () => {

@@ -44,7 +44,7 @@ export function CancelledView({ classSession }) {
         icon="close"
         tone="warning"
         title="Class cancelled"
-        message="The studio cancelled this class, and your booking with it. It won't count as a no-show."
+        message="The studio called off this class, so your booking is cancelled too."
         actionLabel="Find another class"
         onAction={openSchedule}
       />

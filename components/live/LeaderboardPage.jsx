@@ -10,7 +10,7 @@ import { StateView } from '../StateView';
 
 const getItemLayout = (entries, index) => ({
   length: LEADERBOARD_ROW_HEIGHT,
-  offset: LEADERBOARD_ROW_HEIGHT * index,
+  offset: SPACING.xs + LEADERBOARD_ROW_HEIGHT * index,
   index,
 });
 
@@ -23,7 +23,7 @@ export const LeaderboardPage = memo(function LeaderboardPage() {
       <StateView
         icon="podium"
         title="No one is ranked yet"
-        message="Riders appear as soon as their bikes send data."
+        message="Riders appear as they start pedalling."
       />
     );
   }
@@ -35,6 +35,7 @@ export const LeaderboardPage = memo(function LeaderboardPage() {
           data={entries}
           keyExtractor={(entry) => String(entry.entryId)}
           renderItem={({ item }) => <LeaderboardRow {...item} maxEnergy={entries[0].energy} />}
+          contentContainerStyle={styles.rows}
           getItemLayout={getItemLayout}
           // Every mounted row changes each second, so only one screen of rows is kept on either side.
           windowSize={3}
@@ -55,5 +56,6 @@ export const LeaderboardPage = memo(function LeaderboardPage() {
 
 const styles = StyleSheet.create({
   page: { flex: 1, gap: LAYOUT.cardGap },
-  list: { flex: 1, padding: SPACING.xs, overflow: 'hidden' },
+  list: { flex: 1, padding: 0, overflow: 'hidden' },
+  rows: { padding: SPACING.xs },
 });

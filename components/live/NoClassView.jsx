@@ -82,6 +82,7 @@ export function NoClassView() {
       <StateView
         icon="pulse"
         title="Check in to a class to see live data."
+        style={styles.prompt}
         actionLabel="Find a class"
         onAction={nextBooking ? undefined : () => navigation.navigate('Schedule')}
       />
@@ -92,6 +93,7 @@ export function NoClassView() {
 }
 
 const styles = StyleSheet.create({
+  prompt: { paddingHorizontal: SPACING.xxl + SPACING.lg },
   nextBooking: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1, gap: SPACING.xxs },
 });

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
+import { LAYOUT, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { useLive } from '../../hooks/useLive';
 import { buildPowerTrace } from '../../utils/powerTrace';
@@ -15,31 +16,33 @@ const PowerTrace = memo(function PowerTrace({ isCompact }) {
   const { colors } = useTheme();
   const recentPower = useLive((state) => state.totals?.recentPower);
   const paths = buildPowerTrace(recentPower ?? [], TRACE_BOX);
-  if (!paths) return null;
   return (
     <View aria-hidden style={[styles.trace, isCompact && styles.compactTrace]}>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`0 0 ${TRACE_BOX.width} ${TRACE_BOX.height}`}
-        preserveAspectRatio="none"
-      >
-        <Defs>
-          <LinearGradient id="livePowerFill" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.accent} stopOpacity={0.4} />
-            <Stop offset="1" stopColor={colors.accent} stopOpacity={0.02} />
-          </LinearGradient>
-        </Defs>
-        <Path d={paths.area} fill="url(#livePowerFill)" />
-        <Path
-          d={paths.line}
-          fill="none"
-          stroke={colors.accent}
-          strokeWidth={2}
-          strokeLinejoin="round"
-          vectorEffect="non-scaling-stroke"
-        />
-      </Svg>
+      {paths ? (
+        <Svg
+          style={StyleSheet.absoluteFill}
+          width="100%"
+          height="100%"
+          viewBox={`0 0 ${TRACE_BOX.width} ${TRACE_BOX.height}`}
+          preserveAspectRatio="none"
+        >
+          <Defs>
+            <LinearGradient id="livePowerFill" x1="0" y1="0" x2="0" y2="1">
+              <Stop offset="0" stopColor={colors.accent} stopOpacity={0.4} />
+              <Stop offset="1" stopColor={colors.accent} stopOpacity={0.02} />
+            </LinearGradient>
+          </Defs>
+          <Path d={paths.area} fill="url(#livePowerFill)" />
+          <Path
+            d={paths.line}
+            fill="none"
+            stroke={colors.accent}
+            strokeWidth={2}
+            strokeLinejoin="round"
+            vectorEffect="non-scaling-stroke"
+          />
+        </Svg>
+      ) : null}
     </View>
   );
 });
@@ -58,17 +61,18 @@ export function PowerTile({ isCompact, style }) {
       value={powerW}
       unit="W"
       note={totalsText}
-      backdrop={<PowerTrace isCompact={isCompact} />}
       isCompact={isCompact}
       style={[styles.tile, style]}
     >
-      <MetricValue value={powerW} unit="W" variant={isCompact ? 'display' : 'hero'} />
+      <MetricValue value={powerW} unit="W" variant="hero" />
+      <PowerTrace isCompact={isCompact} />
     </MetricTile>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { justifyContent: 'flex-start' },
-  trace: { position: 'absolute', left: 0, right: 0, bottom: 0, top: 118 },
-  compactTrace: { top: 78 },
+  tile: { paddingBottom: 0 },
+  // The trace takes the tile's spare height and runs to its edges.
+  trace: { flexGrow: 1, minHeight: SPACING.lg, marginHorizontal: -LAYOUT.cardPadding },
+  compactTrace: { marginTop: -SPACING.sm, marginHorizontal: -SPACING.md },
 });

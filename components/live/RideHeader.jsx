@@ -9,11 +9,11 @@ import { AppText } from '../AppText';
 import { MetricValue } from '../MetricValue';
 import { ProgressBar } from '../ProgressBar';
 
-function ElapsedTime({ durationSeconds }) {
+function ElapsedTime({ durationSeconds, style }) {
   const elapsedText = formatDuration(useElapsedSeconds());
   const durationText = `of ${formatDuration(durationSeconds)}`;
   return (
-    <View accessible role="timer" aria-label={`Elapsed: ${elapsedText} ${durationText}`}>
+    <View accessible role="timer" aria-label={`Elapsed: ${elapsedText} ${durationText}`} style={style}>
       <MetricValue value={elapsedText} unit={durationText} variant="largeTitle" />
     </View>
   );
@@ -43,7 +43,7 @@ export function RideHeader({ classSession }) {
       <View style={styles.row}>
         <View style={styles.title}>
           <View style={styles.liveDot} />
-          <AppText role="heading" {...eyebrowProps} style={styles.className}>
+          <AppText role="heading" {...eyebrowProps} style={styles.shrinking}>
             {classSession.name}
           </AppText>
           {bikeNumber ? (
@@ -57,7 +57,7 @@ export function RideHeader({ classSession }) {
         </AppText>
       </View>
       <View style={[styles.row, styles.figures]}>
-        <ElapsedTime durationSeconds={durationSeconds} />
+        <ElapsedTime durationSeconds={durationSeconds} style={styles.shrinking} />
         <Rank />
       </View>
       <ClassProgress durationSeconds={durationSeconds} />
@@ -67,10 +67,10 @@ export function RideHeader({ classSession }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs, paddingHorizontal: SPACING.xs },
-  row: { flexDirection: 'row', justifyContent: 'space-between', columnGap: SPACING.lg },
-  figures: { flexWrap: 'wrap', marginBottom: SPACING.xs },
-  title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  className: { flexShrink: 1 },
+  row: { flexDirection: 'row', justifyContent: 'space-between', columnGap: SPACING.sm },
+  figures: { marginBottom: SPACING.xs },
+  title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginRight: SPACING.lg },
+  shrinking: { flexShrink: 1 },
   fixed: { flexShrink: 0 },
   liveDot: {
     width: 7,

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { CLOCK_INTERVAL_MS, useLive } from '../../hooks/useLive';
-import { useServerTime } from '../../hooks/useServerTime';
+import { useLive, useSecondsSince } from '../../hooks/useLive';
 import { useStrapHeartRate } from '../../hooks/useStrap';
 import { useStudioTime } from '../../hooks/useStudioTime';
 import { formatDuration, formatNumber } from '../../utils/format';
@@ -18,34 +17,32 @@ import { SetupRows } from './SetupRows';
 
 function Countdown({ classSession: { startAt, checkInOpensAt, endAt, instructor } }) {
   const { formatTimeRange } = useStudioTime();
-  const remainingMs = Date.parse(startAt) - useServerTime(CLOCK_INTERVAL_MS);
+  const remainingSeconds = -useSecondsSince(startAt);
+  const windowSeconds = (Date.parse(startAt) - Date.parse(checkInOpensAt)) / 1000;
   return (
     <View style={styles.countdown}>
       <AppText variant="eyebrow" color="textSecondary" compact>
-        {remainingMs > 0 ? 'Starts in' : 'Starting any moment'}
+        {remainingSeconds > 0 ? 'Starts in' : 'Starting any moment'}
       </AppText>
       <AppText
         role="timer"
-        variant={remainingMs < 3_600_000 ? 'hero' : 'display'}
+        variant={remainingSeconds < 3600 ? 'hero' : 'display'}
         tabular
         numberOfLines={1}
         adjustsFontSizeToFit
       >
-        {formatDuration(Math.ceil(remainingMs / 1000))}
+        {formatDuration(remainingSeconds)}
       </AppText>
       <AppText color="textSecondary" align="center">
         {formatTimeRange(startAt, endAt)} with {instructor.name}
       </AppText>
-      <ProgressBar
-        progress={1 - remainingMs / (Date.parse(startAt) - Date.parse(checkInOpensAt))}
-        style={styles.progress}
-      />
+      <ProgressBar progress={1 - remainingSeconds / windowSeconds} style={styles.progress} />
     </View>
   );
 }
 
 function HeartRateStat() {
-  return <StatTile label="Heart rate" value={useStrapHeartRate()} unit="bpm" />;
+  return <StatTile label="Pulse" value={useStrapHeartRate()} unit="bpm" />;
 }
 
 /** Checked in, before the studio starts the class. */

@@ -121,7 +121,14 @@ test('Live with long names, large numbers and 200 riders', async ({ openApp, stu
   await page.getByRole('radio', { name: 'Leaderboard' }).click();
   await captureScreen(page, 'live-leaderboard-empty');
 
-  const readings = { powerW: 1488, hr: 204, cadenceRpm: 148, speedKmh: 88.8, distanceKm: 168.8 };
+  const readings = {
+    calories: 2410,
+    powerW: 1488,
+    hr: 204,
+    cadenceRpm: 148,
+    speedKmh: 88.8,
+    distanceKm: 168.8,
+  };
   const sendSecond = (t) =>
     studio.client.sendSamples(
       classSession.id,
