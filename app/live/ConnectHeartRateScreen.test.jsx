@@ -62,7 +62,7 @@ it('links to the settings when permission is denied', async () => {
 
 it.each([
   ['Bluetooth is off', (bluetooth) => bluetooth.setState('poweredOff')],
-  ["This phone can't connect to a strap", (bluetooth) => bluetooth.setState('unsupported')],
+  ["Straps aren't supported", (bluetooth) => bluetooth.setState('unsupported')],
   ['Turn on Location to scan', (bluetooth) => bluetooth.setLocationEnabled(false)],
   ['No straps found', (bluetooth) => bluetooth.setStraps([])],
 ])('explains "%s"', async (title, prepareBluetooth) => {

@@ -26,11 +26,7 @@ export function SensorList({ strap: { status, discoveredSensors, pairedSensor, p
 
   if (sensors.length === 0) {
     return (
-      <StateView
-        icon="bluetooth"
-        title="Looking for straps"
-        message="Wear your strap and keep your phone close."
-      >
+      <StateView icon="bluetooth" title="Looking for straps" message="Keep your strap on and close by.">
         {spinner}
       </StateView>
     );

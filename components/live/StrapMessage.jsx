@@ -11,7 +11,7 @@ const MESSAGES_BY_STATUS = {
   permissionDenied: {
     icon: 'bluetooth',
     tone: 'warning',
-    title: 'Allow Bluetooth to find your strap',
+    title: 'Allow Bluetooth access',
     message:
       'Pedalume uses Bluetooth only to read your heart rate. Power, cadence and the other studio metrics work without it.',
     actionLabel: 'Open Settings',
@@ -34,8 +34,9 @@ const MESSAGES_BY_STATUS = {
   unsupported: {
     icon: 'bluetooth',
     tone: 'neutral',
-    title: "This phone can't connect to a strap",
-    message: 'It has no Bluetooth Low Energy. If your bike reads your heart rate, Live still shows it.',
+    title: "Straps aren't supported",
+    message:
+      'This phone has no Bluetooth Low Energy. If your bike reads your heart rate, Live still shows it.',
   },
   nothingFound: {
     icon: 'search',

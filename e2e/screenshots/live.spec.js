@@ -159,7 +159,7 @@ test('Connect Heart Rate', async ({ openApp, studio }) => {
   await captureWithText(page, 'Bluetooth is off', 'strap-bluetooth-off');
 
   await setBluetooth(page, 'setState', 'unsupported');
-  await captureWithText(page, "can't connect to a strap", 'strap-unsupported');
+  await captureWithText(page, "aren't supported", 'strap-unsupported');
 
   await setBluetooth(page, 'setLocationEnabled', false);
   await setBluetooth(page, 'setState', 'poweredOn');
