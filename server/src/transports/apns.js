@@ -5,13 +5,21 @@ const EXPIRY_SECONDS = 24 * 60 * 60;
 
 /** @param connectionOptions Further node-apn Provider options, such as `address`. */
 export function createApnsTransport({ keyPath, keyId, teamId, topic, isProduction }, connectionOptions) {
-  const provider = new apn.Provider({
+  const providerOptions = {
     token: { key: keyPath, keyId, teamId },
     production: isProduction,
     // The job queue retries, with backoff and without occupying a worker meanwhile.
     connectionRetryLimit: 0,
     ...connectionOptions,
-  });
+  };
+  let provider = new apn.Provider(providerOptions);
+
+  // After a timeout node-apn keeps the connection, so one that a firewall dropped would fail every later push.
+  function replaceProvider(failedProvider) {
+    if (provider !== failedProvider) return;
+    provider = new apn.Provider(providerOptions);
+    failedProvider.shutdown();
+  }
 
   async function sendPush(token, { id, title, body, classId }) {
     const notification = new apn.Notification({
@@ -25,8 +33,10 @@ export function createApnsTransport({ keyPath, keyId, teamId, topic, isProductio
       // expo-notifications reads custom data from the top-level `body`.
       payload: { body: { notificationId: id, classId } },
     });
-    const [failure] = (await provider.send(notification, token)).failed;
+    const sendingProvider = provider;
+    const [failure] = (await sendingProvider.send(notification, token)).failed;
     if (!failure) return 'sent';
+    if (!failure.status) replaceProvider(sendingProvider);
     // BadDeviceToken is not final: a wrong APNS_ENVIRONMENT yields it for every valid token.
     if (failure.status === 410) return 'unregistered';
     const reason = failure.response?.reason ?? failure.error?.message;
