@@ -1,12 +1,11 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { getHistorySummary, listMilestones, listResults } from '../api/results';
 import { useDependencies } from '../context/DependenciesContext';
 import { queryKeys } from './queryKeys';
+import { useFocusedPolling } from './useFocusedPolling';
 
-const SUMMARY_POLL_INTERVAL_MS = 15_000;
 const PERSISTED_PAGE_COUNT = 3;
 
 export const resultListKey = [...queryKeys.results, 'list'];
@@ -39,19 +38,13 @@ function useResultList() {
 // A class can finish without this phone hearing of it, so the summary is read on focus and polled while in view.
 function usePolledSummary() {
   const { apiClient } = useDependencies();
-  const summaryQuery = useQuery({
+  return useQuery({
     queryKey: summaryKey,
     queryFn: () => getHistorySummary(apiClient),
-    refetchInterval: useIsFocused() && SUMMARY_POLL_INTERVAL_MS,
+    staleTime: 0,
     meta: { persist: true },
+    ...useFocusedPolling(),
   });
-  const { refetch } = summaryQuery;
-  useFocusEffect(
-    useCallback(() => {
-      refetch({ cancelRefetch: false });
-    }, [refetch]),
-  );
-  return summaryQuery;
 }
 
 /**
@@ -75,5 +68,15 @@ export function useHistory() {
   }, [queryClient, totals]);
 
   const refresh = () => Promise.all([summaryQuery.refetch(), listQuery.refetch(), milestonesQuery.refetch()]);
-  return { summaryQuery, listQuery, milestonesQuery, refresh };
+
+  const { hasNextPage, isError, isRefetching, fetchNextPage } = listQuery;
+  async function loadNextPage() {
+    // The failure notice resizes the list, which reports its end again and would retry without pause.
+    if (!hasNextPage || isError) return;
+    // During a refresh the call only joins that request and adds no page.
+    if (isRefetching) await fetchNextPage({ cancelRefetch: false });
+    await fetchNextPage({ cancelRefetch: false });
+  }
+
+  return { summaryQuery, listQuery, milestonesQuery, refresh, loadNextPage };
 }

@@ -94,7 +94,7 @@ export function StudioScreen({ navigation }) {
   return (
     <Screen
       title={studio?.name}
-      eyebrow={`Your studio · ${studio?.city}`}
+      eyebrow={studio && `Your studio · ${studio.city}`}
       isOffline={isOffline}
       onBack={navigation.goBack}
       onRefresh={communityQuery.refetch}

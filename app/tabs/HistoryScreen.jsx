@@ -45,18 +45,8 @@ function ResultListFooter({ listQuery }) {
   );
 }
 
-/** Requests the next page while the list is scrolled to its end. A refresh in progress finishes first. */
-function useEndReachedHandler({ hasNextPage, fetchNextPage, isFetching }, isEnabled) {
-  return async function handleEndReached() {
-    if (!isEnabled || !hasNextPage) return;
-    // Without `cancelRefetch` the call joins the request in progress and adds no page.
-    if (isFetching) await fetchNextPage({ cancelRefetch: false });
-    await fetchNextPage({ cancelRefetch: false });
-  };
-}
-
 export function HistoryScreen({ navigation }) {
-  const { summaryQuery, listQuery, milestonesQuery, refresh } = useHistory();
+  const { summaryQuery, listQuery, milestonesQuery, refresh, loadNextPage } = useHistory();
   const isOffline = useIsOffline();
   const [section, setSection] = useState('classes');
   const scrollProps = useScrollProps({ onRefresh: refresh });
@@ -70,7 +60,6 @@ export function HistoryScreen({ navigation }) {
     () => (isListShown ? createResultRows(listQuery.data ?? [], summary.months) : []),
     [isListShown, listQuery.data, summary],
   );
-  const handleEndReached = useEndReachedHandler(listQuery, isListShown);
   const openResult = useCallback(
     (resultId) => navigation.navigate('SessionDetail', { resultId }),
     [navigation],
@@ -150,7 +139,7 @@ export function HistoryScreen({ navigation }) {
         ListHeaderComponent={header}
         ListEmptyComponent={renderContentWithoutRows()}
         ListFooterComponent={isListShown ? <ResultListFooter listQuery={listQuery} /> : null}
-        onEndReached={handleEndReached}
+        onEndReached={isListShown ? loadNextPage : undefined}
         onEndReachedThreshold={1}
         windowSize={7}
       />

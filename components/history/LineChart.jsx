@@ -89,7 +89,7 @@ export function LineChart({
           <AxisLabel>{formatAxisValue(tick)}</AxisLabel>
         </View>
       ))}
-      <GestureDetector gesture={gesture} touchAction="pan-y">
+      <GestureDetector gesture={gesture}>
         <View
           testID="chart-plot"
           collapsable={false}
@@ -130,10 +130,16 @@ export function LineChart({
 const useStyles = createThemedStyles(({ colors }) => ({
   chart: { marginRight: -SPACING.xs },
   plot: { height: PLOT_HEIGHT + SPACING.lg, marginLeft: VALUE_AXIS_WIDTH - PLOT_INSET },
-  layers: { height: PLOT_HEIGHT, pointerEvents: 'none' },
+  layers: { flex: 1, pointerEvents: 'none' },
   valueLabel: { position: 'absolute', height: 2 * PLOT_INSET, justifyContent: 'center' },
   timeLabel: { position: 'absolute', top: PLOT_HEIGHT, width: LABEL_WIDTH },
-  cursor: { position: 'absolute', top: 0, bottom: PLOT_INSET, width: 1, backgroundColor: colors.muted },
+  cursor: {
+    position: 'absolute',
+    top: 0,
+    height: PLOT_HEIGHT - PLOT_INSET,
+    width: 1,
+    backgroundColor: colors.muted,
+  },
   marker: {
     position: 'absolute',
     width: MARKER_SIZE,
