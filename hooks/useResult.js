@@ -5,18 +5,17 @@ import { useDependencies } from '../context/DependenciesContext';
 import { queryKeys } from './queryKeys';
 import { flattenResultPages, resultListKey } from './useHistory';
 
-// A detail holds two readings per second of the ride, so it is neither persisted nor kept in memory for long.
-const DETAIL_GC_TIME_MS = 5 * 60_000;
-
 const createDetailKey = (resultId) => [...queryKeys.results, 'detail', resultId];
 
-/** `result` has the totals, which come from the cached list until `detailQuery` has data. */
+/**
+ * `result` has the totals, which come from the cached list until `detailQuery` has data. A detail holds two
+ * readings per second of the ride, so it is not persisted.
+ */
 export function useResult(resultId) {
   const { apiClient, queryClient } = useDependencies();
   const detailQuery = useQuery({
     queryKey: createDetailKey(resultId),
     queryFn: () => getResult(apiClient, { resultId }),
-    gcTime: DETAIL_GC_TIME_MS,
   });
   const listData = queryClient.getQueryData(resultListKey);
   const result =
@@ -29,7 +28,6 @@ export function useFinalLeaderboard(classId) {
   return useQuery({
     queryKey: [...queryKeys.results, 'leaderboard', classId],
     queryFn: () => getFinalLeaderboard(apiClient, { classId }),
-    gcTime: DETAIL_GC_TIME_MS,
   });
 }
 

@@ -1,7 +1,7 @@
 import { formatNumber } from './format';
 
 const INTERVAL_COUNT = 2;
-const STEP_MULTIPLIERS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
+const STEP_MULTIPLIERS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8];
 const MIN_STEP = 10;
 const TIME_STEPS_MIN = [1, 2, 5, 10, 15, 20, 30, 60, 120];
 const MAX_TIME_INTERVAL_COUNT = 4;

@@ -20,7 +20,7 @@ export function getMilestoneTileTexts(milestone) {
   if (kind === 'pb') return { value: `${value} kJ`, caption: `${classType} best` };
   if (kind === 'energy') {
     const percent = Math.floor((progress / threshold) * 100);
-    return { value, caption: isUpcoming(milestone) ? `kJ · ${percent}%` : 'kJ total' };
+    return { value: `${value} kJ`, caption: isUpcoming(milestone) ? `${percent}% there` : 'In total' };
   }
   if (isUpcoming(milestone)) return { value, caption: `${formatNumber(progress)} of ${value}` };
   return threshold === 1 ? { value: '1st', caption: 'Class' } : { value, caption: 'Classes' };

@@ -18,11 +18,11 @@ export function formatEnergyMargin(energy) {
   return `${formatNumber(margin, margin < 9.95 ? 1 : 0).replace(/\.0$/, '')} kJ`;
 }
 
-/** "87 classes · 11 weeks in a row". */
+/** "87 classes · 11-week streak". */
 export function describeHistory({ classCount, streakWeekCount }) {
   if (classCount === 0) return 'No classes yet';
   const classes = formatClassCount(classCount);
-  return streakWeekCount > 1 ? `${classes} · ${formatNumber(streakWeekCount)} weeks in a row` : classes;
+  return streakWeekCount > 1 ? `${classes} · ${streakWeekCount}-week streak` : classes;
 }
 
 /** "Tue 12 Jan · 45 min · 3rd of 24". */

@@ -37,19 +37,19 @@ export function computeTrend(summary, metric, weekCount) {
   return {
     percentChange: Math.round((average / earlierAverage - 1) * 100),
     average,
+    earlierAverage,
     comparedWeekCount,
     spanWeekCount: Math.min(weekCount, riddenWeeks.length),
   };
 }
 
 export function describeTrend(trend, metric) {
-  if (!trend) return 'A trend needs four full weeks with rides to compare.';
-  const { percentChange, average, comparedWeekCount } = trend;
-  const direction = percentChange > 0 ? 'up' : 'down';
-  const change =
-    percentChange === 0 ? 'level with' : `${direction} ${formatNumber(Math.abs(percentChange))}% on`;
+  if (!trend) return 'Your trend shows after four full weeks of riding.';
+  const { percentChange, average, earlierAverage, comparedWeekCount } = trend;
   const averageText = `${formatNumber(average)} ${WEEKLY_METRICS[metric].unit}`;
-  return `Last ${comparedWeekCount} full weeks averaged ${averageText}, ${change} the ${comparedWeekCount} before.`;
+  const direction = percentChange > 0 ? 'up' : 'down';
+  const change = percentChange === 0 ? 'as before' : `${direction} from ${formatNumber(earlierAverage)}`;
+  return `Last ${comparedWeekCount} full weeks averaged ${averageText}, ${change}.`;
 }
 
 /** The chart's text alternative. */

@@ -4,6 +4,8 @@ import { renderScreen } from '../../test/renderScreen';
 import { createMilestone } from '../../test/resultFactories';
 import { MilestonesScreen } from './MilestonesScreen';
 
+jest.useFakeTimers();
+
 const milestone = createMilestone();
 const routes = {
   'GET /me/milestones': {

@@ -56,7 +56,7 @@ it("shows distance in the member's units", async () => {
 it('shows each best effort, or that the ride has none of that length', async () => {
   await renderDetail();
 
-  expect(screen.getAllByLabelText(/^(5 s: 310 W|1 min: 280 W|5 min: 241 W|20 min: no data)$/)).toHaveLength(
+  expect(screen.getAllByLabelText(/^(5 sec: 310 W|1 min: 280 W|5 min: 241 W|20 min: no data)$/)).toHaveLength(
     4,
   );
 });

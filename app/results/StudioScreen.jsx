@@ -21,21 +21,20 @@ function OwnStandingCard({ entry, community }) {
   return (
     <Card accessible tone="accent" style={styles.standing}>
       <View style={styles.standingTexts}>
-        <AppText variant="largeTitle" color="onAccent">
+        <AppText variant="title" color="onAccent">
           {formatOrdinal(entry.rank)} this month
         </AppText>
-        <View style={styles.standingFigures}>
-          <AppText variant="callout" weight="medium" color="onAccentSecondary">
-            {describeMonthStanding(entry, community)}
-          </AppText>
-          <MetricValue
-            value={formatNumber(entry.energy)}
-            unit="kJ"
-            color="onAccent"
-            unitColor="onAccentSecondary"
-          />
-        </View>
+        <AppText variant="callout" weight="medium" color="onAccentSecondary">
+          {describeMonthStanding(entry, community)}
+        </AppText>
       </View>
+      <MetricValue
+        variant="title"
+        value={formatNumber(entry.energy)}
+        unit="kJ"
+        color="onAccent"
+        unitColor="onAccentSecondary"
+      />
     </Card>
   );
 }
@@ -105,20 +104,13 @@ export function StudioScreen({ navigation }) {
           onFindClass={() => navigation.popTo('Tabs', { screen: 'Schedule' })}
         />
       ) : (
-        <PendingContent query={communityQuery} heights={[92, 340, 200]} label="your studio" />
+        <PendingContent query={communityQuery} heights={[80, 340, 200]} label="your studio" />
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  standing: { paddingTop: SPACING.md },
-  standingTexts: { gap: SPACING.xxs },
-  standingFigures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-  },
+  standing: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  standingTexts: { flex: 1, gap: SPACING.xxs },
 });

@@ -7,6 +7,9 @@ import { renderScreen } from '../../test/renderScreen';
 import { createHistorySummary, createResult, HISTORY_NOW } from '../../test/resultFactories';
 import { HistoryScreen } from './HistoryScreen';
 
+// FlatList renders further rows from a timer, which would otherwise fire outside act().
+jest.useFakeTimers();
+
 const createPage = (items, nextCursor = null) => ({ items, nextCursor });
 const press = async (role, name) => fireEventAsync.press(await screen.findByRole(role, { name }));
 const scrollToEnd = () => fireEventAsync(screen.getByTestId('history-list'), 'endReached');

@@ -7,20 +7,25 @@ import { fillGaps, findIsolatedIndexes, findRuns, resampleSeries } from '../../u
 
 const LINE_THICKNESS = 2.5;
 // LineGraph visits every second pixel and drops a point that lies elsewhere.
-const COLUMN_WIDTH = 2;
+const DENSE_COLUMN_WIDTH = 2;
+// It also rounds heights to whole pixels, which ripples a shallow curve unless its points are further apart.
+const SPARSE_COLUMN_WIDTH = 6;
+const MAX_SPARSE_VALUE_COUNT = 12;
 /** The margin around the plot, which keeps a marker at its edge whole. */
 export const PLOT_INSET = 8;
 
 /** Maps a series onto a view of `width` by `height`. `getX` takes a fraction of the plot's width. */
-export function createPlotGeometry({ width, height, axis }) {
-  const columnCount = Math.floor((width - 2 * PLOT_INSET) / COLUMN_WIDTH) + 1;
-  const plotWidth = (columnCount - 1) * COLUMN_WIDTH;
+export function createPlotGeometry({ width, height, axis, valueCount }) {
+  const columnWidth = valueCount > MAX_SPARSE_VALUE_COUNT ? DENSE_COLUMN_WIDTH : SPARSE_COLUMN_WIDTH;
+  const columnCount = Math.floor((width - 2 * PLOT_INSET) / columnWidth) + 1;
+  const plotWidth = (columnCount - 1) * columnWidth;
   const plotHeight = height - 2 * PLOT_INSET;
   return {
     width,
     height,
     axis,
     columnCount,
+    columnWidth,
     plotWidth,
     plotHeight,
     getX: (fraction) => PLOT_INSET + fraction * plotWidth,
@@ -33,11 +38,11 @@ export function createPlotGeometry({ width, height, axis }) {
  * mounted. Its spline passes beside sparse points, so it gets a point per column. Each date is the centre of a
  * pixel, in half pixels, which the library's rounding down cannot move.
  */
-function GraphLine({ columns, geometry: { axis, plotWidth, plotHeight }, color }) {
+function GraphLine({ columns, geometry: { axis, columnWidth, plotWidth, plotHeight }, color }) {
   const drawingWidth = plotWidth + 1;
   const points = fillGaps(columns).map((value, column) => ({
     value,
-    date: new Date(2 * column * COLUMN_WIDTH + 1),
+    date: new Date(2 * column * columnWidth + 1),
   }));
   return (
     <LineGraph

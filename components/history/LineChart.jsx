@@ -66,7 +66,7 @@ export function LineChart({
   const [width, setWidth] = useState(0);
   const geometry = useMemo(() => {
     const axis = createValueAxis(values.concat(referenceValues ?? []), { startsAtZero });
-    return createPlotGeometry({ width, height: PLOT_HEIGHT, axis });
+    return createPlotGeometry({ width, height: PLOT_HEIGHT, axis, valueCount: values.length });
   }, [values, referenceValues, startsAtZero, width]);
   const gesture = useMemo(
     () =>

@@ -8,7 +8,7 @@ import { SectionHeader } from '../SectionHeader';
 import { StatRow, StatTile } from '../StatTile';
 import { LineChart } from './LineChart';
 
-const formatEffortDuration = (seconds) => (seconds < 60 ? `${seconds} s` : `${seconds / 60} min`);
+const formatEffortDuration = (seconds) => (seconds < 60 ? `${seconds} sec` : `${seconds / 60} min`);
 
 /** A reading per second over the whole class. Renders nothing for a series without readings. */
 function SeriesCard({ title, unit, readings, durationMin, average, maximum, children, ...chartProps }) {
@@ -84,6 +84,6 @@ export function HeartRateCard({ detail }) {
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   effortsHeader: { marginTop: SPACING.sm },
-  efforts: { gap: SPACING.xs },
+  efforts: { gap: 6 },
   effort: { paddingLeft: SPACING.sm },
 });

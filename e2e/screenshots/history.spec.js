@@ -1,7 +1,12 @@
-import { subDays } from 'date-fns';
+import { subDays, subMinutes } from 'date-fns';
 import { ONE_RIDE_MEMBER, REGULAR_MEMBER } from '../../server/dev/seed/people.js';
 import { Instructor } from '../../server/src/models/index.js';
-import { createTestMember, createTestStudio } from '../../server/test/support/factories.js';
+import {
+  createTestBooking,
+  createTestClass,
+  createTestMember,
+  createTestStudio,
+} from '../../server/test/support/factories.js';
 import { createTestResult, createTestResults } from '../../server/test/support/resultFactories.js';
 import { installAirplaneMode } from '../support/airplaneMode.js';
 import { captureScreen } from '../support/captureScreen.js';
@@ -129,6 +134,25 @@ test('long names and large numbers', async ({ openApp }) => {
   await goBack(page);
   await page.getByRole('button', { name: 'Your studio' }).click();
   await captureScreen(page, 'studio-long');
+});
+
+test('a personal best at the end of a class', async ({ openApp, studio }) => {
+  const member = await createTestMember({ studio, birthYear: 1990 });
+  await createScriptedResult({ member, studio, daysAgo: 7 });
+  const classSession = await createTestClass({ studio, startAt: subMinutes(new Date(), 40) });
+  await createTestBooking({ classSession, member });
+  await studio.client.setClassState(classSession.id, 'live', 2400);
+  await studio.client.sendSamples(classSession.id, [
+    { memberId: member.id, t: 2399, powerW: 230, energy: 512 },
+  ]);
+  const page = await openApp({ member });
+  await page.getByRole('tab', { name: /^Live/ }).click();
+  await expect(page.getByText('512').first()).toBeVisible();
+
+  await studio.client.setClassState(classSession.id, 'finished');
+
+  await expect(page.getByText('Your best yet!')).toBeVisible();
+  await captureScreen(page, 'session-detail-celebration');
 });
 
 test('offline', async ({ openApp, backend }) => {
