@@ -1,0 +1,18 @@
+import { expect, it } from 'vitest';
+import { selectRows } from '../src/database/connection.js';
+import { isDatabaseUnavailable } from '../src/database/unavailability.js';
+import { setUpTestServer } from './support/testServer.js';
+
+setUpTestServer();
+
+it('counts a statement that fails by itself as a server error', async () => {
+  const error = await selectRows('SELECT 1 / 0').catch((error) => error);
+
+  expect(isDatabaseUnavailable(error)).toBe(false);
+});
+
+it('counts a connection lost during a query as unavailability', async () => {
+  const error = await selectRows('SELECT pg_terminate_backend(pg_backend_pid())').catch((error) => error);
+
+  expect(isDatabaseUnavailable(error)).toBe(true);
+});
