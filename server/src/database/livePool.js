@@ -1,13 +1,11 @@
 import pg from 'pg';
-import { ConnectionError } from 'sequelize';
+import { convertDriverError } from './unavailability.js';
 
 // The queries of a live class run as prepared statements on a pool of their own, because a burst of bookings can
 // hold every connection of Sequelize's pool for seconds. No statement on this pool may wait for a class's lock.
 
 const POOL_SIZE = 4;
 const TIMEOUT_MS = 5000;
-// SQLSTATE: connection exception, insufficient resources, operator intervention, database not accepting connections.
-const UNAVAILABLE_CODE_PATTERN = /^(08|53|57|55000)/;
 
 let pool;
 
@@ -35,7 +33,6 @@ export async function runLiveStatement(statement, values) {
     const { rows } = await pool.query({ name: statement.name, text: statement.text, values });
     return rows;
   } catch (error) {
-    const isStatementError = error instanceof pg.DatabaseError && !UNAVAILABLE_CODE_PATTERN.test(error.code);
-    throw isStatementError ? error : new ConnectionError(error);
+    throw convertDriverError(error);
   }
 }

@@ -1,4 +1,4 @@
-import { ConnectionError } from 'sequelize';
+import { isDatabaseUnavailable } from '../../database/unavailability.js';
 import { RateLimitError } from '../../services/accounts/rateLimits.js';
 import { ApiError, InvalidInputError } from '../../utils/errors.js';
 
@@ -31,7 +31,7 @@ function convertToApiError(error) {
   if (error.status >= 400 && error.status < 500) {
     return new ApiError(error.status, CODES_BY_STATUS[error.status] ?? 'invalid_input', error.message);
   }
-  if (error instanceof ConnectionError) {
+  if (isDatabaseUnavailable(error)) {
     return new ApiError(503, 'unavailable', 'Pedalume is briefly unavailable. Please try again.');
   }
   return new ApiError(500, 'internal_error', 'Something went wrong. Please try again.');

@@ -1,5 +1,6 @@
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { getSequelize } from '../../database/connection.js';
+import { convertDriverError } from '../../database/unavailability.js';
 import { ApiError } from '../../utils/errors.js';
 import { hashToken } from '../../utils/tokens.js';
 
@@ -38,7 +39,8 @@ export async function consumeAttempt(limit, subject) {
   try {
     await createLimiter(limit).consume(hashToken(subject));
   } catch (rejection) {
-    if (!(rejection instanceof RateLimiterRes)) throw rejection;
+    // The limiter queries through the driver, so Sequelize does not classify its errors.
+    if (!(rejection instanceof RateLimiterRes)) throw convertDriverError(rejection);
     throw new RateLimitError(Math.max(1, Math.ceil(rejection.msBeforeNext / 1000)));
   }
 }
