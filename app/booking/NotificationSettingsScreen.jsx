@@ -37,7 +37,7 @@ export function NotificationSettingsScreen({ navigation }) {
         <ToggleRow
           icon="alarm-outline"
           title="Class reminders"
-          subtitle="An hour before each class you've booked"
+          subtitle="An hour before each class"
           value={isPending ? pendingChanges.remindersEnabled : Boolean(member?.remindersEnabled)}
           disabled={isOffline || isPending}
           onValueChange={(remindersEnabled) => updateProfile({ remindersEnabled }, { onError: showError })}
@@ -48,16 +48,16 @@ export function NotificationSettingsScreen({ navigation }) {
         <ListRow
           icon="people-outline"
           title="Waitlist updates"
-          subtitle="When you get a spot, or your deadline passes"
+          subtitle="You get a spot, or your deadline passes"
         />
         <ListRow
           icon="swap-horizontal"
           title="Class changes"
-          subtitle="A new time, instructor or bike, or a cancellation"
+          subtitle="Time, instructor, bike or cancellation"
         />
       </ListGroup>
       <AppText variant="footnote" color="textSecondary" style={styles.footnote}>
-        Everything also arrives in your inbox, behind the bell on Schedule.
+        Everything also arrives in your inbox on Schedule.
       </AppText>
     </Screen>
   );
