@@ -1,4 +1,5 @@
 // `classSession` carries the member's `booking`. `now` is the server's time in milliseconds since the epoch.
+import { getRideDeadline } from './activeBooking';
 
 export function holdsSpot(booking) {
   return ['booked', 'checkedIn', 'attended', 'noShow'].includes(booking?.status);
@@ -13,9 +14,11 @@ export function isUpcoming({ state, startAt }, now) {
   return state === 'scheduled' && now < Date.parse(startAt);
 }
 
-/** A live class can run past its planned end. */
-export function isOver({ state, endAt }, now) {
-  return state === 'scheduled' ? now >= Date.parse(endAt) : state !== 'live';
+/** A live class can run past its planned end, but a cached copy must not stay live for ever. */
+export function isOver(classSession, now) {
+  const { state, endAt } = classSession;
+  if (state === 'live') return now >= getRideDeadline(classSession);
+  return state !== 'scheduled' || now >= Date.parse(endAt);
 }
 
 export function getSpotsLeft({ capacity, bookedCount }) {

@@ -73,6 +73,11 @@ describe('canOpenLive', () => {
     expect(canOpenLive(createClass({ ...attributes, state: 'live' }), NOW_MS)).toBe(true);
   });
 
+  it('is false for a cached class that was live yesterday', () => {
+    const classSession = createClass({ ...attributes, startsInMinutes: -24 * 60, state: 'live' });
+    expect(canOpenLive(classSession, NOW_MS)).toBe(false);
+  });
+
   it('is false after the planned end of a class that never started', () => {
     expect(canOpenLive(createClass(attributes), NOW_MS)).toBe(false);
   });
