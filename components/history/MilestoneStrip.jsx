@@ -56,12 +56,14 @@ const styles = StyleSheet.create({
   // The scroller reaches the screen's edges, and its padding keeps the tiles' shadows from being clipped.
   scroller: { marginHorizontal: -LAYOUT.screenPadding, marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
   tiles: {
+    flexGrow: 1,
     gap: LAYOUT.cardGap,
     paddingHorizontal: LAYOUT.screenPadding,
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.sm,
   },
   tile: {
+    flexGrow: 1,
     minWidth: 94,
     maxWidth: 140,
     alignItems: 'center',
