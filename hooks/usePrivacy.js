@@ -16,5 +16,9 @@ export function usePrivacy() {
     queryFn: () => getPrivacy(apiClient),
     meta: { persist: true },
   });
-  return { privacy: data, isError, refetch, ...useStore(privacyStore) };
+  const { failure, ...storeState } = useStore(privacyStore);
+  // A request can be applied although its response is lost.
+  const isUnapplied =
+    failure && Object.entries(failure.changes).some(([name, value]) => data?.[name] !== value);
+  return { ...storeState, privacy: data, isError, refetch, failure: isUnapplied ? failure : null };
 }

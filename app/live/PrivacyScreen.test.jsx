@@ -51,6 +51,19 @@ it('shows a failed change as not applied until a retry succeeds', async () => {
   await waitFor(() => expect(getSwitch('Incognito')).toBeChecked());
 });
 
+it('shows a change as applied when only its response was lost', async () => {
+  const { api, savePrivacy } = await renderPrivacy();
+  api.setRoutes({
+    'PUT /me/privacy': (request) => {
+      savePrivacy(request);
+      throw new Error('The connection was reset');
+    },
+  });
+  fireEvent.press(getSwitch('Incognito'));
+  await waitFor(() => expect(getSwitch('Incognito')).toBeChecked());
+  expect(screen.queryByText('Privacy change not applied')).toBeNull();
+});
+
 it("invalidates the member after a change, since the photo's URL is replaced", async () => {
   const { queryClient, member } = await renderPrivacy();
   queryClient.setQueryData(queryKeys.me, member);

@@ -26,7 +26,7 @@ export function PrivacyToggles({ member, privacy, pendingChanges, onChange }) {
       <ListGroup>
         <ToggleRow
           title="Incognito"
-          subtitle={getSubtitle('incognito', 'Hide everything. You still see your rank.')}
+          subtitle={getSubtitle('incognito', 'Only your rank and energy show')}
           value={privacy.incognito}
           onValueChange={(incognito) => onChange({ incognito })}
         />

@@ -124,6 +124,9 @@ test('reopening the app mid-class returns to the ride with the averages of the w
   const page = await openLiveTab(await openApp({ member: members[0] }));
   await expect(getTile(page, 'Power')).toBeVisible();
 
+  // The query cache is written to storage at most once a second.
+  await page.waitForFunction(() => Object.values(localStorage).some((value) => value.includes('checkedIn')));
+
   await sendSeconds(300);
   await page.reload();
 
@@ -135,8 +138,9 @@ test('reopening the app mid-class returns to the ride with the averages of the w
 });
 
 test('the end of the class opens its summary from another tab', async ({ openApp, createClass }) => {
-  const { members, start, end } = await createClass({ riders: [RIDER], elapsedSeconds: 120 });
+  const { members, start, resumeFeed, end } = await createClass({ riders: [RIDER], elapsedSeconds: 120 });
   await start();
+  resumeFeed();
   const page = await openLiveTab(await openApp({ member: members[0] }));
   await expectTiles(page, ['Power'], READING_PATTERN);
   await page.getByRole('tab', { name: 'Profile' }).click();

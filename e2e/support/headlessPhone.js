@@ -1,7 +1,9 @@
 import { createRequire } from 'node:module';
-import { createApiClient } from '../../api/client.js';
-import { createRideConnection } from '../../live/rideConnection.js';
 
+// The app's package is not an ES module package, so Playwright compiles its files to CommonJS.
+const requireFromApp = createRequire(new URL('../../package.json', import.meta.url));
+const { createApiClient } = requireFromApp('./api/client.js');
+const { createRideConnection } = requireFromApp('./live/rideConnection.js');
 // Node 20 has no WebSocket client, and the server's packages include one.
 const WebSocket = createRequire(new URL('../../server/package.json', import.meta.url))('ws');
 
