@@ -5,6 +5,8 @@ import { createApp } from './routes/createApp.js';
 
 // Longer than the 60 s after which common proxies drop an idle connection, so that they never reuse a closed one.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+// Every rider may reconnect at once, and TCP retries a connection that overflows the backlog only after 1 s, 3 s, 7 s.
+const LISTEN_BACKLOG = 8192;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
 /** Waits for requests in flight, and closes each kept-alive connection as it becomes idle. */
@@ -25,7 +27,7 @@ export async function createServer(dependencies) {
   const liveServer = await startLiveServer(httpServer, dependencies);
   // Loading the contract blocks the event loop, so it must not overlap the live server's connection timeout.
   httpServer.on('request', createApp(dependencies));
-  await once(httpServer.listen(config.port, config.host), 'listening');
+  await once(httpServer.listen(config.port, config.host, LISTEN_BACKLOG), 'listening');
   return {
     port: httpServer.address().port,
     stop: () => Promise.all([closeHttpServer(httpServer), liveServer.stop()]),

@@ -27,7 +27,8 @@ export function publishSessionsEnded(memberId, transaction) {
   return publishEvent({ type: 'sessionsEnded', memberId }, transaction);
 }
 
-/** The payload that announces new studio samples. Ingest publishes it from the statement that stores them. */
-export function formatSamplesStoredEvent(classId) {
-  return JSON.stringify({ type: 'samplesStored', classId });
+/** Returns the SQL call that publishes new studio samples, given SQL expressions for the event's two fields. */
+export function formatSamplesStoredCall({ classId, rideTuples }) {
+  return `pg_notify('${EVENT_CHANNEL}',
+    json_build_object('type', 'samplesStored', 'classId', ${classId}, 'rideTuples', ${rideTuples})::text)`;
 }

@@ -27,10 +27,10 @@ export class ChannelRegistry {
     };
   }
 
-  handleEvent({ type, classId, memberId }) {
+  handleEvent({ type, classId, memberId, rideTuples }) {
     switch (type) {
       case 'samplesStored':
-        return this.#channels.get(classId)?.handleSamplesStored();
+        return this.#channels.get(classId)?.handleSamplesStored(rideTuples);
       case 'classChanged':
         return this.#channels.get(classId)?.handleClassChanged();
       case 'memberChanged':

@@ -1,4 +1,4 @@
-import { findLiveRides, rankRiders } from '../services/samples/liveRides.js';
+import { findLiveRides, mergeRideTuples, rankRiders } from '../services/samples/liveRides.js';
 import { findRoster } from '../services/samples/roster.js';
 import { createInitialMessages, prepareUpdateMessages } from './classMessages.js';
 import { CLOSE_REASONS } from './closeReasons.js';
@@ -43,8 +43,8 @@ export class ClassChannel {
     );
   }
 
-  handleSamplesStored() {
-    this.#refreshBatcher.add({ areRidesStale: true });
+  handleSamplesStored(rideTuples) {
+    this.#refreshBatcher.add({ rideTuples });
   }
 
   handleClassChanged() {
@@ -81,16 +81,17 @@ export class ClassChannel {
   async #loadSnapshot(requests) {
     const classId = this.#classId;
     const cached = this.#snapshot;
-    const areRidesStale = !cached || requests.some((request) => request.areRidesStale);
+    const rideTuples = requests.flatMap((request) => request.rideTuples ?? []);
     this.#isLoadingRoster = !cached || requests.some((request) => request.isRosterStale);
-    const [roster, rides] = await Promise.all([
+    const [roster, knownRides] = await Promise.all([
       this.#isLoadingRoster ? findRoster(classId) : cached.roster,
-      areRidesStale ? findLiveRides(classId) : cached.rides,
+      cached ? cached.rides : findLiveRides(classId),
     ]);
+    const rides = rideTuples.length > 0 ? mergeRideTuples(knownRides, rideTuples) : knownRides;
     return { classId, roster, rides, rankedRiders: rankRiders(roster, rides) };
   }
 
-  /** Serves every request that arrived since the previous refresh began with one read and one write per socket. */
+  /** Serves every request that arrived since the previous refresh began, with one write per socket. */
   async #refresh(requests) {
     const joiningConnections = requests.flatMap((request) => request.joiningConnection ?? []);
     const previousSnapshot = this.#snapshot;

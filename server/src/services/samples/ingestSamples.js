@@ -1,8 +1,12 @@
-import { EVENT_CHANNEL, formatSamplesStoredEvent } from '../../database/events.js';
+import { formatSamplesStoredCall } from '../../database/events.js';
 import { runLiveStatement } from '../../database/livePool.js';
+import { SQL_RIDE_TUPLE } from './liveRides.js';
 import { MAX_OVERTIME_SECONDS, normalizeStudioSamples } from './sampleRules.js';
 import { SQL_SPOT_STATUSES } from './sqlStatuses.js';
 import { writeUnderClassLock } from './writeUnderClassLock.js';
+
+// A NOTIFY payload must be under 8,000 bytes, so a larger class takes several events.
+const MAX_RIDES_PER_EVENT = 50;
 
 const LATEST_SAMPLE_ASSIGNMENTS = ['t', 'hr', 'power_w', 'cadence_rpm', 'speed_kmh', 'received_at']
   .map(
@@ -56,18 +60,20 @@ const INSERT_STUDIO_SAMPLES = {
         power_count = ride.power_count + excluded.power_count,
         cadence_sum = ride.cadence_sum + excluded.cadence_sum,
         cadence_count = ride.cadence_count + excluded.cadence_count
+      RETURNING ${SQL_RIDE_TUPLE} AS tuple
+    ), events AS (
+      SELECT ${formatSamplesStoredCall({ classId: '$1::uuid', rideTuples: 'json_agg(tuple)' })}
+      FROM (SELECT tuple, row_number() OVER () - 1 AS index FROM rides) AS numbered_rides
+      GROUP BY index / ${MAX_RIDES_PER_EVENT}
     )
-    SELECT
-      (SELECT count(*)::integer FROM stored) AS "storedCount",
-      (SELECT pg_notify('${EVENT_CHANNEL}', $6) WHERE state = 'live' AND EXISTS (SELECT FROM stored))
+    SELECT (SELECT count(*)::integer FROM stored) AS "storedCount", (SELECT count(*) FROM events) AS "eventCount"
     FROM class`,
 };
 
 /** Stores a studio's batch and resolves after the commit. A live class takes one round trip to the database. */
 export async function ingestSamples({ studioId, classId, samples }) {
   const samplesJson = JSON.stringify(normalizeStudioSamples(samples));
-  const event = formatSamplesStoredEvent(classId.toLowerCase());
-  const createValues = (state) => [classId, studioId, state, samplesJson, new Date().toISOString(), event];
+  const createValues = (state) => [classId, studioId, state, samplesJson, new Date().toISOString()];
 
   const [row] = await runLiveStatement(INSERT_STUDIO_SAMPLES, createValues('live'));
   const { storedCount } =

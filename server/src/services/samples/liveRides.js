@@ -3,23 +3,58 @@ import { rankByEnergy, roundEnergy } from '../../utils/ranking.js';
 
 const STALE_AFTER_MS = 10_000;
 
-// One JSON value costs Node less to parse than a row per rider.
+/** A row of live_rides as a JSON array of under 150 bytes, which parseRideTuple reads. */
+export const SQL_RIDE_TUPLE = `json_build_array(
+  member_id, t, hr, power_w, cadence_rpm, speed_kmh, distance_km, calories, energy,
+  CASE WHEN power_count > 0 THEN power_sum END, (date_part('epoch', received_at) * 1000)::bigint)`;
+
 const SELECT_LIVE_RIDES = {
   name: 'selectLiveRides',
-  text: `
-    SELECT coalesce(json_agg(ride), '[]') AS rides FROM (
-      SELECT member_id AS "memberId", t, hr, power_w AS "powerW", cadence_rpm AS "cadenceRpm",
-        speed_kmh AS "speedKmh", distance_km AS "distanceKm", calories AS "studioCalories", energy,
-        CASE WHEN power_count > 0 THEN power_sum END AS "powerSum",
-        (extract(epoch FROM received_at) * 1000)::bigint AS "receivedAtMs"
-      FROM live_rides WHERE class_id = $1
-    ) AS ride`,
+  text: `SELECT coalesce(json_agg(${SQL_RIDE_TUPLE}), '[]') AS "rideTuples" FROM live_rides WHERE class_id = $1`,
 };
+
+function parseRideTuple(tuple) {
+  const [
+    memberId,
+    t,
+    hr,
+    powerW,
+    cadenceRpm,
+    speedKmh,
+    distanceKm,
+    studioCalories,
+    energy,
+    powerSum,
+    receivedAtMs,
+  ] = tuple;
+  return {
+    memberId,
+    t,
+    hr,
+    powerW,
+    cadenceRpm,
+    speedKmh,
+    distanceKm,
+    studioCalories,
+    energy,
+    powerSum,
+    receivedAtMs,
+  };
+}
+
+/** Returns a copy of `rides` with `rideTuples` applied. It skips a tuple that a read has already overtaken. */
+export function mergeRideTuples(rides, rideTuples) {
+  const mergedRides = new Map(rides);
+  for (const ride of rideTuples.map(parseRideTuple)) {
+    if (ride.t >= (mergedRides.get(ride.memberId)?.t ?? 0)) mergedRides.set(ride.memberId, ride);
+  }
+  return mergedRides;
+}
 
 /** Returns a Map from member id to that rider's latest readings and running totals. */
 export async function findLiveRides(classId) {
-  const [{ rides }] = await runLiveStatement(SELECT_LIVE_RIDES, [classId]);
-  return new Map(rides.map((ride) => [ride.memberId, ride]));
+  const [{ rideTuples }] = await runLiveStatement(SELECT_LIVE_RIDES, [classId]);
+  return mergeRideTuples(new Map(), rideTuples);
 }
 
 /** Whether `ride`, which may be undefined, holds readings that are recent enough to show. */
