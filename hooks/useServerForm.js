@@ -22,7 +22,9 @@ export function useServerForm({ schema, defaultValues, errorFields = {}, onSubmi
     const errorField = errorFields[error.code];
     const fieldErrors = errorField ? { [errorField]: getErrorMessage(error) } : (error.fieldErrors ?? {});
     const invalidNames = Object.keys(defaultValues).filter((name) => fieldErrors[name]);
-    invalidNames.forEach((name) => form.setError(name, { message: fieldErrors[name] }));
+    invalidNames.forEach((name, index) =>
+      form.setError(name, { message: fieldErrors[name] }, { shouldFocus: index === 0 }),
+    );
     if (invalidNames.length === 0) setSubmitError(error);
   }
 

@@ -10,13 +10,13 @@ import { useSetMember } from './useMember';
 /** Returns the `studios` that match `searchText`, best first; undefined until the directory has loaded. */
 export function useStudioSearch(searchText) {
   const { apiClient } = useDependencies();
-  const { data, error, isFetching, refetch } = useQuery({
+  const { data, error, refetch } = useQuery({
     queryKey: ['studioDirectory'],
     queryFn: () => listStudios(apiClient),
   });
   const searchStudios = useMemo(() => data && createStudioSearch(data), [data]);
   const studios = useMemo(() => searchStudios?.(searchText), [searchStudios, searchText]);
-  return { studios, error, isFetching, refetch };
+  return { studios, error, refetch };
 }
 
 /** Returns the function that sets the home studio from `{ joinCode, studioId? }` and resolves with the Member. */

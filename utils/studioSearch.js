@@ -5,7 +5,7 @@ const FUSE_OPTIONS = {
   keys: [{ name: 'nameAndCity', getFn: ({ name, city }) => `${name} ${city}` }],
   ignoreDiacritics: true,
   ignoreLocation: true,
-  threshold: 0.35,
+  threshold: 0.3,
 };
 
 /** Returns the function that lists the `studios` in which every typed word matches, best first. */

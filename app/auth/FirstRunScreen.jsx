@@ -82,6 +82,7 @@ export function FirstRunScreen() {
           label="Birth year"
           placeholder="Optional"
           hint="Sets your heart rate zones. Others never see it."
+          returnKeyType="done"
           {...BIRTH_YEAR_INPUT_PROPS}
         />
       </Card>

@@ -31,7 +31,7 @@ export function ForgotPasswordScreen({ navigation, route }) {
         footer={
           <>
             <Button label="Done" onPress={() => navigation.goBack()} />
-            <Button label="Send it again" variant="text" onPress={() => setRecipient(null)} />
+            <Button label="Didn't get an email?" variant="text" onPress={() => setRecipient(null)} />
           </>
         }
       >

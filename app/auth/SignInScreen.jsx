@@ -11,14 +11,21 @@ import { Screen } from '../../components/Screen';
 import { CURRENT_PASSWORD_INPUT_PROPS, EMAIL_INPUT_PROPS } from '../../constants/inputProps';
 import { SPACING } from '../../constants/theme';
 import { useAuthentication } from '../../hooks/useAuthentication';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useServerForm } from '../../hooks/useServerForm';
 
-// The artwork shrinks on a short phone, so that the form and its links fit without scrolling.
 const COMPACT_WINDOW_HEIGHT = 740;
+
+/** Shrinks on a short phone and hides for the keyboard, so that the form fits without scrolling. */
+function Artwork() {
+  const { height } = useWindowDimensions();
+  if (useIsKeyboardVisible()) return null;
+  if (height < COMPACT_WINDOW_HEIGHT) return <BrandMark height={104} style={styles.compactArtwork} />;
+  return <BrandMark height={180} style={styles.artwork} />;
+}
 
 export function SignInScreen({ navigation }) {
   const { signIn } = useAuthentication();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const { form, control, submit, isSubmitting, submitError, getNextFieldProps, lastFieldProps } =
     useServerForm({
       schema: signInFormSchema,
@@ -31,7 +38,7 @@ export function SignInScreen({ navigation }) {
   return (
     <Screen contentStyle={styles.content}>
       <FormBody>
-        <BrandMark height={isCompact ? 88 : 180} style={!isCompact && styles.tallBrandMark} />
+        <Artwork />
         <View style={styles.heading}>
           <AppText role="heading" variant="brand">
             Pedalume
@@ -65,7 +72,8 @@ export function SignInScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.xl - SPACING.xs },
-  tallBrandMark: { marginTop: SPACING.xl, marginBottom: SPACING.sm },
+  compactArtwork: { marginTop: SPACING.md },
+  artwork: { marginTop: SPACING.xl, marginBottom: SPACING.sm },
   heading: { gap: SPACING.xs, marginBottom: SPACING.sm },
   links: {
     flexDirection: 'row',

@@ -45,6 +45,7 @@ export function AccountRows({ member }) {
       {member.deletionRequestedAt ? (
         <MutationRow
           title="Withdraw deletion request"
+          subtitle="Your request is pending."
           icon="arrow-undo-outline"
           showChevron={false}
           mutation={withdrawal}

@@ -26,7 +26,7 @@ export function MemberCard({ member, privacy }) {
           <AppText variant="subtitle" numberOfLines={2}>
             {fullName}
           </AppText>
-          <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
+          <AppText variant="footnote" color="textSecondary" numberOfLines={1}>
             Shown as {getShownName(member, privacy)}
           </AppText>
         </View>

@@ -6,7 +6,6 @@ import { LAYOUT, SPACING } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMember } from '../../hooks/useMember';
 import { useStudioSearch } from '../../hooks/useStudioDirectory';
-import { formatCount } from '../../utils/format';
 import { Avatar } from '../Avatar';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
@@ -34,7 +33,7 @@ function StudioRow({ studio }) {
   );
 }
 
-function DirectoryState({ studios, error, isFetching, refetch, onUseCode }) {
+function DirectoryState({ studios, error, refetch, onUseCode }) {
   const isOffline = useIsOffline();
   if (studios) {
     return (
@@ -48,7 +47,7 @@ function DirectoryState({ studios, error, isFetching, refetch, onUseCode }) {
     );
   }
   if (!error) return <SkeletonList heights={[68, 68, 68]} label="Loading studios" />;
-  return <StateView kind={isOffline ? 'offline' : 'error'} onAction={refetch} isActionLoading={isFetching} />;
+  return <StateView kind={isOffline ? 'offline' : 'error'} onAction={refetch} />;
 }
 
 /** The join code form above the searchable studio directory. `header` scrolls with them. */
@@ -70,10 +69,7 @@ export function StudioFinder({ header }) {
           <Card style={isSearching && styles.hidden}>
             <JoinStudioForm />
           </Card>
-          <SectionHeader
-            title="Studios"
-            detail={studios && formatCount(studios.length, 'studio', 'studios')}
-          />
+          <SectionHeader title={isSearching ? 'Studios' : 'Or pick a studio'} />
           <TextField
             label="Search studios"
             isLabelHidden
