@@ -24,3 +24,15 @@ it('signs out while offline', async () => {
 
   expect(result.current.status).toBe('signedOut');
 });
+
+it('revokes a session that was signed out offline once the phone is online', async () => {
+  const { result, services, api } = await renderAppHook(useSession, {
+    routes: { 'POST /auth/logout': undefined },
+  });
+  services.network.setOnline(false);
+  await act(() => result.current.signOut());
+
+  await act(async () => services.network.setOnline(true));
+
+  await waitFor(() => expect(api.getRequests('POST /auth/logout')).not.toHaveLength(0));
+});
