@@ -5,15 +5,17 @@ import { pressButton } from '../test/formSteps';
 import { createTestServices, startDependencies } from '../test/startDependencies';
 import { App } from './App';
 
+let consoleErrorSpy;
+
 beforeEach(() => {
   jest.useFakeTimers();
   // React logs the render error that each test provokes.
-  jest.spyOn(console, 'error').mockImplementation(() => {});
+  consoleErrorSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
 });
 
 afterEach(() => {
   jest.useRealTimers();
-  console.error.mockRestore();
+  consoleErrorSpy.mockRestore();
 });
 
 async function provokeRenderError() {
