@@ -22,7 +22,8 @@ export function getMilestoneTileTexts(milestone) {
     const percent = Math.floor((progress / threshold) * 100);
     return { value: `${value} kJ`, caption: isUpcoming(milestone) ? `${percent}% there` : 'In total' };
   }
-  if (isUpcoming(milestone)) return { value: getMilestoneTitle(milestone), caption: `${formatNumber(progress)} of ${value}` };
+  if (isUpcoming(milestone))
+    return { value: getMilestoneTitle(milestone), caption: `${formatNumber(progress)} of ${value}` };
   return threshold === 1 ? { value: '1st', caption: 'Class' } : { value, caption: 'Classes' };
 }
 

@@ -20,6 +20,8 @@ jest.mock('react-native-reanimated', () => ({
   useReducedMotion: jest.fn(),
 }));
 
+jest.useFakeTimers();
+
 const NO_HEART_RATE = { avgHr: null, maxHr: null, zoneSeconds: [0, 0, 0, 0, 0] };
 const press = (role, name) => fireEventAsync.press(screen.getByRole(role, { name }));
 

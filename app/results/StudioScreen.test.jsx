@@ -5,6 +5,8 @@ import { renderScreen } from '../../test/renderScreen';
 import { createStandings } from '../../test/resultFactories';
 import { StudioScreen } from './StudioScreen';
 
+jest.useFakeTimers();
+
 function renderStudio(entries) {
   const studio = createStudio();
   const instructor = { id: createUuid(), studioId: studio.id, name: 'Maya Chen', photoUrl: null };
