@@ -7,8 +7,8 @@ import { waitUntil } from './support/waitUntil.js';
 const MIN_FAILED_JOB_COUNT = 6;
 
 const OUTAGES = [
-  { symptom: 'refusing connections', beginOutage: (proxy) => proxy.stop() },
-  { symptom: 'not answering', beginOutage: (proxy) => proxy.stall() },
+  ['refusing connections', (proxy) => proxy.stop()],
+  ['not answering', (proxy) => proxy.stall()],
 ];
 
 /** Ends the outage once several jobs of `taskName` have failed, and waits for their delivery. */
@@ -30,7 +30,7 @@ function registerIsolationTest(scenario) {
   });
 }
 
-describe.each(OUTAGES)('SMTP $symptom', ({ beginOutage }) => {
+describe.each(OUTAGES)('SMTP %s', (symptom, beginOutage) => {
   const scenario = setUpScenario(async ({ deployment: { smtpProxy } }) => {
     beginOutage(smtpProxy);
     await recoverAfterFailures(scenario, 'sendPasswordResetMail', [smtpProxy]);
@@ -40,7 +40,7 @@ describe.each(OUTAGES)('SMTP $symptom', ({ beginOutage }) => {
   registerIsolationTest(scenario);
 });
 
-describe.each(OUTAGES)('APNs and FCM $symptom', ({ beginOutage }) => {
+describe.each(OUTAGES)('APNs and FCM %s', (symptom, beginOutage) => {
   const scenario = setUpScenario(
     async ({ deployment: { pushMocks } }) => {
       pushMocks.proxies.forEach(beginOutage);

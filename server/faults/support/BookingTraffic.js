@@ -40,14 +40,21 @@ export class BookingTraffic {
 
   /** Resolves when every request is acknowledged. Each member is then left with one active booking. */
   async drain() {
-    this.#isRunning = false;
+    this.stop();
     await waitUntil('every booking and mail request is acknowledged', () => this.#runningLoopCount === 0);
   }
 
-  async #trackLoop(loopPromise) {
+  stop() {
+    this.#isRunning = false;
+  }
+
+  #trackLoop(loopPromise) {
     this.#runningLoopCount += 1;
-    await loopPromise;
-    this.#runningLoopCount -= 1;
+    // A loop rejects only when a scenario that has already failed is removed.
+    loopPromise.then(
+      () => (this.#runningLoopCount -= 1),
+      () => {},
+    );
   }
 
   async #bookAndCancel(member) {

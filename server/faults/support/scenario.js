@@ -62,6 +62,7 @@ class Scenario {
 
   async remove() {
     this.api.stop();
+    this.bookingTraffic.stop();
     this.liveTraffic.stop();
     await this.deployment.remove();
   }
