@@ -19,10 +19,12 @@ import { useStudioTime } from '../../hooks/useStudioTime';
 import { describeClass, hasBikeData } from '../../utils/resultText';
 
 function DetailSections({ detail, navigation }) {
+  // With only a published total the energy curve is a straight line, whose gains and losses would be invented.
+  const hasSamples = hasBikeData(detail) && detail.series.powerW.length > 0;
   return (
     <>
       <HeartRateCard detail={detail} />
-      {detail.comparison && hasBikeData(detail) ? (
+      {detail.comparison && hasSamples ? (
         <ComparisonCard
           detail={detail}
           onOpenResult={(resultId) => navigation.push('SessionDetail', { resultId })}

@@ -41,6 +41,8 @@ function SeriesCard({ title, unit, readings, durationMin, average, maximum, chil
 }
 
 export function PowerCard({ detail }) {
+  // Four tiles in a row have room for three digits.
+  const hasWideEffort = detail.bestEfforts.some(({ powerW }) => powerW >= 1000);
   return (
     <SeriesCard
       title="Power"
@@ -58,7 +60,7 @@ export function PowerCard({ detail }) {
             label={formatEffortDuration(durationSeconds)}
             value={powerW}
             unit="W"
-            style={styles.effort}
+            style={hasWideEffort ? styles.wideEffort : styles.effort}
           />
         ))}
       </StatRow>
@@ -84,6 +86,7 @@ export function HeartRateCard({ detail }) {
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   effortsHeader: { marginTop: SPACING.sm },
-  efforts: { gap: 6 },
+  efforts: { flexWrap: 'wrap', gap: 6 },
+  wideEffort: { minWidth: '40%' },
   effort: { paddingLeft: SPACING.sm },
 });
