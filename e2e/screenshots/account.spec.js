@@ -101,6 +101,7 @@ test('studio picker and first run', async ({ openApp }) => {
 
 test('studio picker without its list', async ({ openApp, backend }) => {
   const page = await openApp({ member: await createTestMember() });
+  await page.getByText('Find your studio').waitFor();
   await page.route(`${backend.apiUrl}/studios`, () => {});
   await page.reload();
   await captureWithText(page, 'Find your studio', 'studio-picker-loading');
