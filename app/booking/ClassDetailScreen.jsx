@@ -1,10 +1,10 @@
+import { PendingContent } from '../../components/PendingContent';
 import { AddToCalendarButton } from '../../components/schedule/AddToCalendarButton';
 import { BikeCard } from '../../components/schedule/BikeCard';
 import { CancelBookingSheet } from '../../components/schedule/CancelBookingSheet';
 import { CheckInSheet } from '../../components/schedule/CheckInSheet';
 import { ClassActions } from '../../components/schedule/ClassActions';
 import { InstructorCard } from '../../components/schedule/InstructorCard';
-import { PendingContent } from '../../components/history/PendingContent';
 import { MissingBikeMap } from '../../components/schedule/MissingBikeMap';
 import { OverlapSheet } from '../../components/schedule/OverlapSheet';
 import { TimezoneNote } from '../../components/schedule/TimezoneNote';

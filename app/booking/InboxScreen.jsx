@@ -1,7 +1,7 @@
 import { FlatList } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
-import { PendingContent } from '../../components/history/PendingContent';
+import { PendingContent } from '../../components/PendingContent';
 import { NotificationRow } from '../../components/schedule/NotificationRow';
 import { Screen, useScrollProps } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';

@@ -1,7 +1,7 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { PendingContent } from '../../components/PendingContent';
 import { CLASS_ROW_HEIGHT, ClassRow } from '../../components/schedule/ClassRow';
-import { PendingContent } from '../../components/history/PendingContent';
 import { TimezoneNote } from '../../components/schedule/TimezoneNote';
 import { Screen, useScrollProps } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';

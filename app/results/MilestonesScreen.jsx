@@ -5,8 +5,8 @@ import {
   LaterMilestoneRow,
   NextMilestoneCard,
 } from '../../components/history/MilestoneRows';
-import { PendingContent } from '../../components/history/PendingContent';
 import { ListGroup } from '../../components/ListRow';
+import { PendingContent } from '../../components/PendingContent';
 import { Screen, useScrollProps } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { PendingContent } from '../../components/PendingContent';
 import { CheckInSheet } from '../../components/schedule/CheckInSheet';
 import { CLASS_ROW_HEIGHT, ClassRow } from '../../components/schedule/ClassRow';
 import { DayHeading } from '../../components/schedule/DayHeading';
 import { DayStrip } from '../../components/schedule/DayStrip';
 import { EmptyDay } from '../../components/schedule/EmptyDay';
 import { FilterSheet } from '../../components/schedule/FilterSheet';
-import { PendingContent } from '../../components/history/PendingContent';
 import { NextClassCard } from '../../components/schedule/NextClassCard';
 import { OfflineNotice } from '../../components/schedule/OfflineNotice';
 import { OverlapSheet } from '../../components/schedule/OverlapSheet';

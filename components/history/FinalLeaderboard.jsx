@@ -1,7 +1,7 @@
 import { useFinalLeaderboard } from '../../hooks/useResult';
 import { formatCount } from '../../utils/format';
+import { PendingSection } from '../PendingContent';
 import { SectionHeader } from '../SectionHeader';
-import { PendingSection } from './PendingContent';
 import { Standings } from './Standings';
 
 export function FinalLeaderboard({ classId }) {

@@ -7,9 +7,9 @@ import { useSheet } from '../../hooks/useSheet';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { ListGroup, ListRow } from '../ListRow';
 import { useToast } from '../Toast';
+import { useErrorToast } from '../useErrorToast';
 import { DeletionSheet } from './DeletionSheet';
 import { RowSpinner } from './RowSpinner';
-import { useErrorToast } from './useErrorToast';
 
 /** A row that runs `mutation`, with a spinner while it is pending and a toast when it fails. */
 function MutationRow({ mutation, onSuccess, ...rowProps }) {

@@ -7,8 +7,8 @@ import { useUpdateProfile } from '../../hooks/useProfile';
 import { useSheet } from '../../hooks/useSheet';
 import { ListGroup, ListRow } from '../ListRow';
 import { OptionSheet } from '../OptionSheet';
+import { useErrorToast } from '../useErrorToast';
 import { RowSpinner } from './RowSpinner';
-import { useErrorToast } from './useErrorToast';
 
 function describeNotifications(permission, remindersEnabled) {
   if (!permission) return undefined;

@@ -9,8 +9,8 @@ import { holdsSpot } from '../../utils/classStatus';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { SectionHeader } from '../SectionHeader';
+import { useErrorToast } from '../useErrorToast';
 import { BikeLegend, BikeMap } from './BikeMap';
-import { useErrorToast } from '../profile/useErrorToast';
 
 function getHint(booking) {
   if (!holdsSpot(booking)) return 'Book first, then pick your bike.';

@@ -14,7 +14,7 @@ import { Card } from '../Card';
 import { ListGroup, ListRow } from '../ListRow';
 import { OptionSheet } from '../OptionSheet';
 import { SectionHeader } from '../SectionHeader';
-import { useErrorToast } from '../profile/useErrorToast';
+import { useErrorToast } from '../useErrorToast';
 
 function WaitlistOdds({ position, promotedCount, classCount }) {
   const styles = useStyles();

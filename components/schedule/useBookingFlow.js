@@ -7,7 +7,7 @@ import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
 import { findOverlappingClasses, selectBookedClasses } from '../../utils/bookedClasses';
 import { isWaitlisted } from '../../utils/classStatus';
 import { useToast } from '../Toast';
-import { useErrorToast } from '../profile/useErrorToast';
+import { useErrorToast } from '../useErrorToast';
 
 function createConfirmationToast(classSession, booking) {
   return isWaitlisted(booking)

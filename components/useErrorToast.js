@@ -1,6 +1,6 @@
-import { getErrorMessage } from '../../api/errors';
-import { useDependencies } from '../../context/DependenciesContext';
-import { useToast } from '../Toast';
+import { getErrorMessage } from '../api/errors';
+import { useDependencies } from '../context/DependenciesContext';
+import { useToast } from './Toast';
 
 /** Returns the function that shows a failed action's error as a toast. */
 export function useErrorToast() {

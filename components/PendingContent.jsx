@@ -1,8 +1,8 @@
-import { getErrorMessage } from '../../api/errors';
-import { useIsOffline } from '../../hooks/useIsOffline';
-import { Banner } from '../Banner';
-import { SkeletonList } from '../Skeleton';
-import { StateView } from '../StateView';
+import { getErrorMessage } from '../api/errors';
+import { useIsOffline } from '../hooks/useIsOffline';
+import { Banner } from './Banner';
+import { SkeletonList } from './Skeleton';
+import { StateView } from './StateView';
 
 /** Stands in for a screen's content while its `query` has no data: placeholders, or the failure with a retry. */
 export function PendingContent({ query, heights, label, onRetry = query.refetch }) {
