@@ -29,7 +29,9 @@ export default defineConfig({
         '--disable-quic',
         '--disable-background-networking',
         '--disable-component-update',
+        // Skia needs software WebGL, but compositing the whole page with it is several times slower.
         '--enable-unsafe-swiftshader',
+        '--disable-gpu-compositing',
       ],
     },
   },

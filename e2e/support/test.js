@@ -59,6 +59,10 @@ export const test = base.extend({
           errorMessages.push(message.text());
       });
       await page.goto(process.env.E2E_APP_URL, { timeout: 120_000 });
+      // A reload while CanvasKit is still loading would log an error.
+      await page.waitForFunction(() => globalThis.pedalumeServices?.splashScreen.isHidden, null, {
+        timeout: 60_000,
+      });
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));

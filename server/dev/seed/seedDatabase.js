@@ -1,50 +1,14 @@
-import argon2 from 'argon2';
-import { subDays } from 'date-fns';
 import { runInTransaction } from '../../src/database/connection.js';
-import {
-  ClassSession,
-  Credential,
-  Instructor,
-  Member,
-  PrivacySettings,
-  Session,
-  Studio,
-} from '../../src/models/index.js';
-import { hashToken } from '../../src/utils/tokens.js';
-import { ALL_MEMBERS, NEW_MEMBER, REGULAR_MEMBER, TEST_PASSWORD } from './people.js';
+import { ClassSession, Member, Studio } from '../../src/models/index.js';
+import { REGULAR_MEMBER } from './people.js';
+import { seedAccounts } from './seedAccounts.js';
 import { seedUpcomingClass } from './seedClass.js';
-import { HISTORY_DAY_COUNT, seedHistory } from './seedHistory.js';
-import { getInstructorId, INSTRUCTOR_NAMES, MAIN_STUDIO, STUDIOS } from './studios.js';
+import { seedHistory } from './seedHistory.js';
+import { MAIN_STUDIO, STUDIOS } from './studios.js';
 import { listTimetableClasses } from './timetable.js';
 
 const SCHEDULE_DAY_COUNT = 14;
 const REGULAR_MEMBER_SLOTS = ['Tue 18:30', 'Thu 19:00', 'Sat 09:00'];
-
-async function seedStudios(transaction) {
-  for (const studio of STUDIOS) {
-    await Studio.create({ ...studio, apiKeyHash: hashToken(studio.apiKey) }, { transaction });
-    const instructors = INSTRUCTOR_NAMES.map((name) => ({
-      id: getInstructorId(studio, name),
-      studioId: studio.id,
-      name,
-    }));
-    await Instructor.bulkCreate(instructors, { transaction });
-  }
-}
-
-async function seedMembers(transaction) {
-  const passwordHash = await argon2.hash(TEST_PASSWORD);
-  for (const member of ALL_MEMBERS) {
-    const credential = await Credential.create({ passwordHash }, { transaction });
-    const membership = member !== NEW_MEMBER && {
-      homeStudioId: MAIN_STUDIO.id,
-      createdAt: subDays(new Date(), HISTORY_DAY_COUNT),
-    };
-    await Member.create({ ...member, ...membership, authUid: credential.id }, { transaction });
-    await PrivacySettings.create({ memberId: member.id, ...member.privacy }, { transaction });
-    await Session.create({ memberId: member.id, tokenHash: hashToken(member.token) }, { transaction });
-  }
-}
 
 async function seedSchedule(studio, transaction) {
   for (let dayOffset = 0; dayOffset < SCHEDULE_DAY_COUNT; dayOffset += 1) {
@@ -76,8 +40,7 @@ export function seedDatabase() {
         );
       }
       console.log('Creating the sample data...');
-      await seedStudios(transaction);
-      await seedMembers(transaction);
+      await seedAccounts(transaction);
       await seedHistory(transaction);
     }
     for (const studio of STUDIOS) await seedSchedule(studio, transaction);

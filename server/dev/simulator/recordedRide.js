@@ -3,19 +3,20 @@ import { parse } from 'csv-parse/sync';
 const COLUMN_NAMES = ['t', 'powerW', 'hr', 'cadenceRpm', 'speedKmh', 'distanceKm'];
 const MAX_VALID_POWER_W = 2500;
 
-function parseCell(text, columnName, rowNumber) {
+function parseCell(text, columnName, lineNumber) {
   if (text === '' && columnName !== 't') return null;
   const value = text === '' ? NaN : Number(text.replace(',', '.'));
   if (!Number.isFinite(value))
-    throw new Error(`Row ${rowNumber}: ${columnName} must be a number, but is "${text}"`);
+    throw new Error(`Line ${lineNumber}: ${columnName} must be a number, but is "${text}"`);
   return value;
 }
 
-function checkHeader(header) {
-  const missingNames = COLUMN_NAMES.filter((columnName) => !header.includes(columnName));
+function parseHeader(header) {
+  const names = header.map((text) => COLUMN_NAMES.find((name) => name.toLowerCase() === text.toLowerCase()));
+  const missingNames = COLUMN_NAMES.filter((name) => !names.includes(name));
   if (missingNames.length > 0)
     throw new Error(`The first row must name the columns ${missingNames.join(', ')}`);
-  return header;
+  return names;
 }
 
 /**
@@ -23,25 +24,24 @@ function checkHeader(header) {
  * on for the server to handle, but only a second's first valid power adds to `energy`.
  */
 export function parseRecordedRide(csvText, memberId) {
-  const rows = parse(csvText, {
-    columns: checkHeader,
+  const readings = parse(csvText, {
+    columns: parseHeader,
+    delimiter: csvText.includes(';') ? ';' : ',',
     bom: true,
     trim: true,
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
+    on_record: (row, { lines }) =>
+      Object.fromEntries(COLUMN_NAMES.map((name) => [name, parseCell(row[name], name, lines)])),
   });
-  if (rows.length === 0) throw new Error('The ride CSV has no data rows');
+  if (readings.length === 0) throw new Error('The ride CSV has no data rows');
 
-  const readings = rows.map((row, index) =>
-    Object.fromEntries(COLUMN_NAMES.map((name) => [name, parseCell(row[name], name, index + 2)])),
-  );
   let energy = 0;
-  return readings
-    .sort((first, second) => first.t - second.t)
-    .map((reading, index) => {
-      const isRepeated = readings[index - 1]?.t === reading.t;
-      if (!isRepeated && reading.powerW > 0 && reading.powerW <= MAX_VALID_POWER_W)
-        energy += reading.powerW / 1000;
-      return { ...reading, memberId, energy };
-    });
+  readings.sort((first, second) => first.t - second.t);
+  return readings.map((reading, index) => {
+    const isRepeated = readings[index - 1]?.t === reading.t;
+    if (!isRepeated && reading.powerW > 0 && reading.powerW <= MAX_VALID_POWER_W)
+      energy += reading.powerW / 1000;
+    return { ...reading, memberId, energy };
+  });
 }
