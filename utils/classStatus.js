@@ -1,5 +1,6 @@
 // `classSession` carries the member's `booking`. `now` is the server's time in milliseconds since the epoch.
-import { getRideDeadline } from './activeBooking';
+
+const MAX_OVERTIME_MIN = 60;
 
 export function holdsSpot(booking) {
   return ['booked', 'checkedIn', 'attended', 'noShow'].includes(booking?.status);
@@ -12,6 +13,11 @@ export function isWaitlisted(booking) {
 /** True while the class accepts bookings, cancellations and bike changes. */
 export function isUpcoming({ state, startAt }, now) {
   return state === 'scheduled' && now < Date.parse(startAt);
+}
+
+/** Returns the time, in epoch milliseconds, after which the server stores no sample of this class. */
+export function getRideDeadline({ startedAt, startAt, durationMin }) {
+  return Date.parse(startedAt ?? startAt) + (durationMin + MAX_OVERTIME_MIN) * 60_000;
 }
 
 /** A live class can run past its planned end, but a cached copy must not stay live for ever. */
