@@ -26,7 +26,9 @@ function parseHeader(header) {
 export function parseRecordedRide(csvText, memberId) {
   const readings = parse(csvText, {
     columns: parseHeader,
-    delimiter: csvText.includes(';') ? ';' : ',',
+    // Beside semicolons or tabs, a comma is a decimal separator.
+    delimiter: csvText.match(/[;\t]/)?.[0] ?? ',',
+    record_delimiter: ['\r\n', '\n', '\r'],
     bom: true,
     trim: true,
     skip_empty_lines: true,
