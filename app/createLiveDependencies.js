@@ -108,6 +108,7 @@ export function createLiveDependencies({
       memberId,
       onStateChange: (state) => strapStore.setState(state),
       onHeartRate: handleHeartRate,
+      onError,
     });
     rideConnection.uploadBacklog();
     strap.start().catch(onError);

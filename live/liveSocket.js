@@ -90,6 +90,8 @@ export function openLiveSocket({ WebSocket, url, getToken, onMessage, onConnecti
     if (!token) return scheduleReconnect();
 
     const socket = new WebSocket(url, ['bearer', token]);
+    // Android ignores `close` during the handshake, and would leave a replaced socket open.
+    socket.onopen = () => attempt !== currentAttempt && socket.close();
     socket.onmessage = (event) => attempt === currentAttempt && handleMessage(event);
     socket.onclose = (event) => attempt === currentAttempt && handleClose(event);
     currentAttempt.socket = socket;

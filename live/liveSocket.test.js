@@ -79,6 +79,14 @@ it('ignores the late close event of a replaced socket', async () => {
   expect(sockets.map((socket) => socket.isClosed)).toEqual([true, false]);
 });
 
+it('closes a replaced socket that completes its handshake afterwards', async () => {
+  const { liveSocket, sockets } = await openSocket();
+  liveSocket.reconnectNow();
+  await jest.advanceTimersByTimeAsync(0);
+  sockets.forEach((socket) => socket.receiveOpen());
+  expect(sockets.map((socket) => socket.isClosed)).toEqual([true, false]);
+});
+
 it.each([1008, 1009, 1012])('reconnects after close code %d', async (code) => {
   const { sockets } = await openSocket();
   sockets[0].receiveClose(code);

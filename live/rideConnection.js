@@ -1,5 +1,7 @@
-import { getRideDeadline, isFinalState } from '../utils/activeBooking';
-import { CLOSE_CODES, openLiveSocket } from './liveSocket';
+import { isFinalState } from '../utils/activeBooking';
+import { getRideDeadline } from '../utils/classStatus';
+import { CLOSE_CODES, MESSAGE_TIMEOUT_MS, openLiveSocket } from './liveSocket';
+import { createSampleClock } from './sampleClock';
 import { createSampleQueue } from './sampleQueue';
 import { createSampleUploader, serializeSample } from './sampleUploader';
 
@@ -26,21 +28,29 @@ export function createRideConnection({
   const queue = createSampleQueue({ keyValueStorage, memberId, onError });
   const uploader = createSampleUploader({ queue, apiClient, serverClock, onUpload });
   let ride = null;
-  let lastRecordedSecond = null;
 
   function handleMessage(message) {
     if (message.type === 'sampleAck') return queue.remove(ride.classId, Date.parse(message.recordedAt));
     if (message.serverTime) serverClock.synchronize(message.serverTime);
-    if (message.type === 'classState') {
-      ride.isWaitingForStart = message.state === 'scheduled';
-      if (isFinalState(message.state)) leaveClass();
-    }
+    ride.lastMessageAtMs = serverClock.getTime();
+    if (message.type === 'classState') applyClassState(message);
     onMessage(message);
   }
 
+  function applyClassState({ state, startedAt }) {
+    ride.isScheduled = state === 'scheduled';
+    if (startedAt) ride.sampleClock = createSampleClock(startedAt);
+    if (isFinalState(state)) leaveClass();
+  }
+
+  // The class can start while the phone is offline, and the server skips samples from before the start. The
+  // socket's own timeout cannot be relied on here: Android runs no timers while the screen is off.
+  function isKnownToBeScheduled(nowMs) {
+    return ride.isScheduled && nowMs - ride.lastMessageAtMs < MESSAGE_TIMEOUT_MS;
+  }
+
   function handleConnectionChange(isConnected) {
-    // The class can start while the phone is offline. The server skips samples from before the start.
-    if (!isConnected && ride) ride.isWaitingForStart = false;
+    if (!isConnected && ride) ride.isScheduled = false;
     if (isConnected) uploader.uploadNow();
     onConnectionChange(isConnected);
   }
@@ -69,18 +79,24 @@ export function createRideConnection({
         onConnectionChange: handleConnectionChange,
         onRefusal: handleRefusal,
       });
-      ride = { classId, socket, isWaitingForStart: false, recordingEndMs: getRideDeadline(classSession) };
+      ride = {
+        classId,
+        socket,
+        sampleClock: createSampleClock(classSession.startedAt ?? classSession.startAt),
+        isScheduled: false,
+        lastMessageAtMs: null,
+        recordingEndMs: getRideDeadline(classSession),
+      };
     },
 
     leaveClass,
 
-    /** Queues at most one sample per second of the server's clock, and none outside a class. */
+    /** Queues at most one sample per second of the class, and none outside a class. */
     recordHeartRate(hr) {
-      const recordedAtMs = serverClock.getTime();
-      const second = Math.floor(recordedAtMs / 1000);
-      if (!ride || ride.isWaitingForStart || recordedAtMs > ride.recordingEndMs) return;
-      if (second === lastRecordedSecond) return;
-      lastRecordedSecond = second;
+      const nowMs = serverClock.getTime();
+      if (!ride || isKnownToBeScheduled(nowMs) || nowMs > ride.recordingEndMs) return;
+      const recordedAtMs = ride.sampleClock.assignTime(nowMs);
+      if (recordedAtMs === null) return;
 
       const sample = { recordedAtMs, hr };
       queue.add(ride.classId, sample);

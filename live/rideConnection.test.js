@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ApiError, NetworkError } from '../api/errors';
 import { createFakeWebSocket } from '../test/fakeWebSocket';
 import { createClassStateMessage, createRideBooking, getClassTime, STARTED_AT } from '../test/liveFactories';
+import { MESSAGE_TIMEOUT_MS } from './liveSocket';
 import { createRideConnection } from './rideConnection';
 import { UPLOAD_DELAY_MS } from './sampleUploader';
 
@@ -42,10 +43,20 @@ function recordSeconds(connection, secondCount) {
 beforeEach(() => jest.useFakeTimers({ now: new Date(STARTED_AT) }));
 afterEach(() => jest.clearAllTimers());
 
-it('sends one sample per second of a burst of packets', async () => {
+it('sends at most one sample per second', async () => {
   const { connection, socket } = await joinClass();
   [150, 151, 152].forEach((hr) => connection.recordHeartRate(hr));
   expect(socket.sentMessages).toEqual([{ type: 'sample', recordedAt: STARTED_AT, hr: 150 }]);
+});
+
+it('keeps each packet of a burst that follows seconds without one', async () => {
+  const { connection, socket } = await joinClass();
+  connection.recordHeartRate(150);
+  jest.setSystemTime(new Date(getClassTime(3)));
+  [151, 152, 153].forEach((hr) => connection.recordHeartRate(hr));
+  expect(socket.sentMessages.map(({ recordedAt }) => recordedAt).sort()).toEqual(
+    [0, 1, 2, 3].map(getClassTime),
+  );
 });
 
 it('stores a sample until it is acknowledged', async () => {
@@ -74,6 +85,7 @@ it('sends a backlog in batches over HTTP instead of the socket', async () => {
 
 it.each([
   ['a network failure', new NetworkError('offline')],
+  ["a proxy's status 404", new ApiError({ status: 404, code: 'unexpected_status' })],
   ['status 429', new ApiError({ status: 429 })],
   ['status 500', new ApiError({ status: 500 })],
 ])('retries a batch after %s, also once the class has finished', async (name, error) => {
@@ -109,6 +121,13 @@ it.each(['scheduled', 'finished', 'cancelled'])('records nothing while the class
 it('records while disconnected from a scheduled class, which may have started', async () => {
   const { connection, socket } = await joinClass({ state: 'scheduled' });
   socket.receiveClose(1006);
+  connection.recordHeartRate(150);
+  expect(await countStoredChunks()).toBe(1);
+});
+
+it('records for a scheduled class whose socket is silent while no timer runs', async () => {
+  const { connection } = await joinClass({ state: 'scheduled' });
+  jest.setSystemTime(Date.now() + MESSAGE_TIMEOUT_MS);
   connection.recordHeartRate(150);
   expect(await countStoredChunks()).toBe(1);
 });

@@ -6,6 +6,11 @@ export const UPLOAD_DELAY_MS = 5000;
 // With these the server refuses the batch for good, so keeping it would block the batches behind it.
 const FINAL_REFUSAL_STATUSES = [400, 404, 409];
 
+// A proxy can answer 404 while the server is being replaced, but not in the API's error format.
+function isFinalRefusal({ status, code }) {
+  return FINAL_REFUSAL_STATUSES.includes(status) && code !== 'unexpected_status';
+}
+
 export function serializeSample({ recordedAtMs, hr }) {
   return { recordedAt: new Date(recordedAtMs).toISOString(), hr };
 }
@@ -22,7 +27,7 @@ export function createSampleUploader({ queue, apiClient, serverClock, onUpload }
       await uploadStrapSamples(apiClient, { classId, samples: samples.map(serializeSample) });
       onUpload(classId);
     } catch (error) {
-      if (!FINAL_REFUSAL_STATUSES.includes(error.status)) return false;
+      if (!isFinalRefusal(error)) return false;
     }
     if (isStopped) return false;
     samples.forEach(({ recordedAtMs }) => queue.remove(classId, recordedAtMs));

@@ -34,6 +34,7 @@ export function createStrapConnection({
   memberId,
   onStateChange,
   onHeartRate,
+  onError,
 }) {
   const storage = createPairedSensorStorage(keyValueStorage, memberId);
   let state = INITIAL_STRAP_STATE;
@@ -111,7 +112,7 @@ export function createStrapConnection({
 
   function savePairedSensor({ deviceId, name }) {
     const pairedSensor = { deviceId, name, lastSeen: new Date().toISOString() };
-    storage.save(pairedSensor);
+    storage.save(pairedSensor).catch(onError);
     update({ pairedSensor, pairingSensor: null });
   }
 

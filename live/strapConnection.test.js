@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createStorageKey } from '../constants/storageKeys';
 import { createFakeBluetooth } from '../dev/fakes/bluetooth';
 import { advanceTime, createStrapFixture, FIRST_STRAP, SECOND_STRAP } from '../test/createStrapFixture';
 import { INITIAL_STRAP_STATE } from './strapConnection';
@@ -41,6 +42,15 @@ describe('pairing', () => {
     await fixture.pairStrap();
 
     expect(fixture.strap.getState()).toMatchObject({ status: 'connected', batteryLevel: null });
+  });
+
+  it('reports a pairing that cannot be stored', async () => {
+    const storageError = new Error('The disk is full');
+    AsyncStorage.setItem.mockRejectedValueOnce(storageError);
+
+    await fixture.pairStrap();
+
+    expect(fixture.errors).toEqual([storageError]);
   });
 
   it('replaces the previous strap', async () => {
@@ -112,7 +122,7 @@ describe('app start', () => {
   });
 
   it('treats a corrupt record as no pairing', async () => {
-    await AsyncStorage.setItem('pairedSensor:member-1', '{"deviceId":');
+    await AsyncStorage.setItem(createStorageKey('pairedSensor:member-1'), '{"deviceId":');
 
     await restartApp();
 

@@ -3,7 +3,8 @@ import { BATTERY_LEVEL, HEART_RATE_MEASUREMENT } from './strapProfile';
 
 export const STALE_TIMEOUT_MS = 5000;
 export const SILENCE_TIMEOUT_MS = 15_000;
-const RECONNECT_DELAYS_MS = [1000, 2000, 4000, 8000, 15_000];
+// From the start of one connection attempt to the start of the next.
+const RECONNECT_INTERVALS_MS = [1000, 2000, 4000, 8000, 15_000];
 const MAX_BATTERY_LEVEL = 100;
 
 /**
@@ -14,6 +15,7 @@ export function openStrapLink({ bluetooth, deviceId, onStatusChange, onHeartRate
   let status = 'connecting';
   let isClosed = false;
   let failureCount = 0;
+  let attemptStartedAtMs = null;
   let subscriptions = [];
   let staleTimer = null;
   let silenceTimer = null;
@@ -54,14 +56,20 @@ export function openStrapLink({ bluetooth, deviceId, onStatusChange, onHeartRate
 
   function handleFailure() {
     releaseConnection();
-    const delayMs = RECONNECT_DELAYS_MS[Math.min(failureCount, RECONNECT_DELAYS_MS.length - 1)];
-    failureCount += 1;
-    reconnectTimer = setTimeout(connect, delayMs);
     setStatus('signalLost');
+    if (isClosed) return;
+
+    const intervalMs = RECONNECT_INTERVALS_MS[failureCount] ?? RECONNECT_INTERVALS_MS.at(-1);
+    const delayMs = attemptStartedAtMs + intervalMs - Date.now();
+    failureCount += 1;
+    // A locked phone delivers Bluetooth events but may run no timer, so an attempt that is due starts without one.
+    if (delayMs > 0) reconnectTimer = setTimeout(connect, delayMs);
+    else connect();
   }
 
   async function connect() {
     reconnectTimer = null;
+    attemptStartedAtMs = Date.now();
     try {
       await bluetooth.connect(deviceId);
     } catch {

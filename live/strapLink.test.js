@@ -58,7 +58,7 @@ describe('reconnection', () => {
     fixture.bluetooth.loseSignal();
     await advanceTime(2000);
     fixture.bluetooth.restoreSignal();
-    await advanceTime(3000);
+    await advanceTime(2000);
 
     expect(fixture.heartRates).toEqual([150, null, 150]);
   });
@@ -70,7 +70,7 @@ describe('reconnection', () => {
     expect(fixture.bluetooth.connectedDeviceId).toBeNull();
   });
 
-  it('doubles the delay between attempts up to 15 s', async () => {
+  it('starts at once, and then doubles the delay between attempts up to 15 s', async () => {
     const attemptTimes = [Date.now()];
     jest.spyOn(fixture.bluetooth, 'connect').mockImplementation(async () => {
       attemptTimes.push(Date.now());
@@ -81,7 +81,19 @@ describe('reconnection', () => {
     await advanceTime(45_000);
 
     const delaysMs = attemptTimes.slice(1).map((time, index) => time - attemptTimes[index]);
-    expect(delaysMs).toEqual([1000, 2000, 4000, 8000, 15_000, 15_000]);
+    expect(delaysMs).toEqual([0, 2000, 4000, 8000, 15_000, 15_000]);
+  });
+
+  it('repeats an attempt that timed out while no timer runs', async () => {
+    const connect = jest.spyOn(fixture.bluetooth, 'connect').mockImplementationOnce(async () => {
+      jest.setSystemTime(Date.now() + 10_000);
+      throw new Error('Connection timeout');
+    });
+
+    fixture.bluetooth.loseSignal();
+    await advanceTime(0);
+
+    expect(connect).toHaveBeenCalledTimes(2);
   });
 
   it('skips the delay when the app returns to the foreground', async () => {

@@ -13,6 +13,7 @@ export async function createStrapFixture({ memberId = 'member-1', bluetooth = cr
   const appLifecycle = createFakeAppLifecycle();
   const heartRates = [];
   const states = [];
+  const errors = [];
   const strap = createStrapConnection({
     bluetooth,
     keyValueStorage: AsyncStorage,
@@ -20,6 +21,7 @@ export async function createStrapFixture({ memberId = 'member-1', bluetooth = cr
     memberId,
     onStateChange: (state) => states.push(state),
     onHeartRate: (bpm) => heartRates.push(bpm),
+    onError: (error) => errors.push(error),
   });
   await strap.start();
 
@@ -36,5 +38,5 @@ export async function createStrapFixture({ memberId = 'member-1', bluetooth = cr
 
   const getStatus = () => strap.getState().status;
 
-  return { strap, bluetooth, appLifecycle, heartRates, states, getStatus, scanForStraps, pairStrap };
+  return { strap, bluetooth, appLifecycle, heartRates, states, errors, getStatus, scanForStraps, pairStrap };
 }

@@ -19,6 +19,11 @@ export function createFakeWebSocket() {
       this.isClosed = true;
     }
 
+    receiveOpen() {
+      this.isClosed = false;
+      this.onopen();
+    }
+
     receiveMessage(message) {
       this.onmessage({ data: JSON.stringify(message) });
     }
