@@ -1,22 +1,48 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { LAYOUT, RADIUS, SPACING, TONES } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 
-/** An inline status. Without `message` or an action it is one line, of at least `LAYOUT.bannerHeight`. */
-export function Banner({ tone = 'accent', icon, title, message, detail, actionLabel, onAction, style }) {
+/**
+ * An inline status. With `isSingleLine` the title shrinks instead of wrapping, so that the height is constant.
+ * With `isAnnounced` a screen reader speaks each new title and message.
+ */
+export function Banner({
+  tone = 'accent',
+  icon,
+  title,
+  message,
+  detail,
+  actionLabel,
+  onAction,
+  isSingleLine = false,
+  isAnnounced = tone === 'danger',
+}) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+
+  useEffect(() => {
+    if (isAnnounced) AccessibilityInfo.announceForAccessibility(message ? `${title} ${message}` : title);
+  }, [isAnnounced, title, message]);
+
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
-      style={[styles.banner, { backgroundColor: colors[background] }, style]}
+      style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       {icon ? <Icon name={icon} size={18} color={foreground} /> : null}
-      <View aria-live="polite" style={styles.texts}>
-        <AppText variant="callout" weight="semibold" color={foreground} compact>
+      <View style={styles.texts}>
+        <AppText
+          variant="callout"
+          weight="semibold"
+          color={foreground}
+          compact
+          numberOfLines={isSingleLine ? 1 : undefined}
+          adjustsFontSizeToFit={isSingleLine}
+        >
           {title}
         </AppText>
         {message ? <AppText variant="footnote">{message}</AppText> : null}
@@ -46,7 +72,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: LAYOUT.cardPadding,
     borderRadius: RADIUS.card,
   },
-  texts: { flex: 1, gap: SPACING.xxs, paddingVertical: 10 },
+  texts: { flex: 1, gap: SPACING.xxs, paddingVertical: 9 },
   action: {
     minHeight: LAYOUT.touchTarget,
     minWidth: LAYOUT.touchTarget,

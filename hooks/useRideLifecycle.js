@@ -26,6 +26,16 @@ function useRideQuery(name, { enabled, request }) {
   });
 }
 
+/** Resolves with null for a class that the member can no longer see, as after a change of studio. */
+async function findClass(apiClient, classId) {
+  try {
+    return await getClassDetail(apiClient, classId);
+  } catch (error) {
+    if (error.status === 404) return null;
+    throw error;
+  }
+}
+
 function useActiveBooking() {
   const now = useServerTime(BOOKING_CHECK_INTERVAL_MS);
   const { data: bookings } = useUpcomingBookings({
@@ -56,9 +66,9 @@ export function useActiveRide() {
   useRideQuery('outcome', {
     enabled: !activeBooking && !isFinalState(classState),
     request: async (classId) => {
-      const classSession = await getClassDetail(apiClient, classId);
-      liveStore.getState().endRide(classSession);
-      return classSession.state;
+      const classSession = await findClass(apiClient, classId);
+      liveStore.getState().endRide(classId, classSession);
+      return classSession?.state ?? null;
     },
   });
 }

@@ -92,10 +92,13 @@ export function createLiveStore({ serverClock }) {
         applyClassState(booking.classSession);
       },
 
-      /** For a ride whose booking is no longer active. A finished or cancelled class stays, to be shown. */
-      endRide(classSession) {
-        if (classSession.id !== selectClassId(get())) return;
-        if (isFinalState(classSession.state)) applyClassState(classSession);
+      /**
+       * For a ride whose booking is no longer active. A finished or cancelled class stays, to be shown.
+       * `classSession` is null when the member can no longer see the class.
+       */
+      endRide(classId, classSession) {
+        if (classId !== selectClassId(get())) return;
+        if (isFinalState(classSession?.state)) applyClassState(classSession);
         else closeRide();
       },
 

@@ -81,6 +81,15 @@ describe('during the class', () => {
     expect(screen.getByLabelText(/^Heart rate: 140 bpm/)).toBeOnTheScreen();
   });
 
+  it('shows Reconnecting when the bike has sent nothing since the start', async () => {
+    const { sendMessage } = await renderRide();
+    await advanceTime(FEED_TIMEOUT_MS / 2);
+    await sendMessage(createClassStateMessage('live', getClassTime(605)));
+    await advanceTime(FEED_TIMEOUT_MS / 2);
+    expect(screen.getByText('Reconnecting')).toBeOnTheScreen();
+    expect(screen.getByText('No bike data yet')).toBeOnTheScreen();
+  });
+
   it('loads the averages again after missed samples', async () => {
     const { api, sendMessage } = await renderRide();
     const progress = createProgress({ lastT: 600, power: { sum: 108_000, count: 600 }, maxPowerW: 412 });
@@ -144,17 +153,18 @@ describe('the leaderboard', () => {
 });
 
 describe('at the end', () => {
-  function removeBooking({ api, services }, state) {
+  function createClassDetail(state) {
     const details = {
       bikeMap: null,
       waitlistOdds: null,
       personalBestEnergy: null,
       ridesWithInstructorCount: 0,
     };
-    api.setRoutes({
-      'GET /me/bookings': { items: [] },
-      'GET /classes/:id': { ...createRideBooking({ state }).classSession, ...details, resultId: null },
-    });
+    return { ...createRideBooking({ state }).classSession, ...details, resultId: null };
+  }
+
+  function removeBooking({ api, services }, classResponse) {
+    api.setRoutes({ 'GET /me/bookings': { items: [] }, 'GET /classes/:id': classResponse });
     act(() => services.network.setOnline(false));
     act(() => services.network.setOnline(true));
   }
@@ -195,18 +205,24 @@ describe('at the end', () => {
 
   it('opens the summary of a class that finished while the phone was offline', async () => {
     const context = await renderRide({ progress: { resultId: createUuid() } });
-    removeBooking(context, 'finished');
+    removeBooking(context, createClassDetail('finished'));
     await waitFor(() => expect(context.navigation.getCurrentRoute().name).toBe('SessionDetail'));
   });
 
   it('reports a class that was cancelled while the phone was offline', async () => {
-    removeBooking(await renderRide(), 'cancelled');
+    removeBooking(await renderRide(), createClassDetail('cancelled'));
     expect(await screen.findByText('Class cancelled')).toBeOnTheScreen();
   });
 
   it('closes the ride when the member cancels the booking', async () => {
     const bookings = [createRideBooking({ state: 'scheduled' })];
-    removeBooking(await renderLive({ bookings, elapsedSeconds: -600 }), 'scheduled');
+    removeBooking(await renderLive({ bookings, elapsedSeconds: -600 }), createClassDetail('scheduled'));
+    expect(await screen.findByText('Check in to a class to see live data.')).toBeOnTheScreen();
+  });
+
+  it('closes the ride when the member changes studio', async () => {
+    const bookings = [createRideBooking({ state: 'scheduled' })];
+    removeBooking(await renderLive({ bookings, elapsedSeconds: -600 }), createErrorResponse(404));
     expect(await screen.findByText('Check in to a class to see live data.')).toBeOnTheScreen();
   });
 });

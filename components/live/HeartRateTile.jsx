@@ -43,7 +43,7 @@ export function HeartRateTile({ isCompact }) {
   const strap = useStrap();
   const strapHr = useStrapHeartRate();
   const hr = useLive((state) => strapHr ?? state.sample?.hr ?? null);
-  const zoneIndex = getZoneIndex(hr, member?.zoneThresholds);
+  const zoneIndex = getZoneIndex(hr, member.zoneThresholds);
   const caption = describeReading({ hr, zoneIndex, member, strap });
 
   return (

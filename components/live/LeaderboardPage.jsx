@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { LAYOUT, SPACING } from '../../constants/theme';
 import { useLive } from '../../hooks/useLive';
+import { selectOwnEntry } from '../../stores/liveStore';
 import { describeGap } from '../../utils/liveLeaderboard';
 import { Card } from '../Card';
 import { LEADERBOARD_ROW_HEIGHT, LeaderboardRow } from '../LeaderboardRow';
@@ -16,7 +17,7 @@ const getItemLayout = (entries, index) => ({
 
 export const LeaderboardPage = memo(function LeaderboardPage() {
   const entries = useLive((state) => state.entries);
-  const ownEntry = entries.find((entry) => entry.isSelf);
+  const ownEntry = useLive(selectOwnEntry);
 
   if (entries.length === 0) {
     return (

@@ -34,7 +34,7 @@ function describeZone(zoneIndex) {
 
 export function PairedStrapCard({ strap: { status, pairedSensor, batteryLevel } }) {
   const hr = useStrapHeartRate();
-  const zoneThresholds = useMember()?.zoneThresholds;
+  const zoneThresholds = useMember().zoneThresholds;
   const zoneIndex = getZoneIndex(hr, zoneThresholds);
   const { label, tone, hint } = STATUS_DISPLAYS[status];
   const hasBatteryLevel = status === 'connected' && batteryLevel !== null;

@@ -10,6 +10,10 @@ import { formatNumber, formatRelativeTime } from '../../utils/format';
 import { Banner } from '../Banner';
 import { UnappliedPrivacyBanner } from './UnappliedPrivacyBanner';
 
+function BannerLine(bannerProps) {
+  return <Banner {...bannerProps} isSingleLine isAnnounced />;
+}
+
 function describeAge(instant, now) {
   const ageSeconds = Math.floor((now - instant) / 1000);
   return ageSeconds < 60 ? `${ageSeconds} s ago` : formatRelativeTime(instant, now);
@@ -19,13 +23,13 @@ function StaleFeedBanner() {
   const now = useServerTime();
   const lastSampleAt = useLive((state) => state.lastSampleAt);
   const isBikeSilent = useLive((state) => state.isConnected && state.totals?.lastT === null);
-  if (isBikeSilent) return <Banner tone="warning" icon="bicycle" title="No data from your bike yet" />;
+  const silenceText = isBikeSilent ? 'No bike data yet' : undefined;
   return (
-    <Banner
+    <BannerLine
       tone="warning"
       icon="sync"
       title="Reconnecting"
-      detail={lastSampleAt === null ? undefined : `Last data ${describeAge(lastSampleAt, now)}`}
+      detail={lastSampleAt === null ? silenceText : `Last data ${describeAge(lastSampleAt, now)}`}
     />
   );
 }
@@ -33,13 +37,13 @@ function StaleFeedBanner() {
 function PersonalBestBanner({ pace }) {
   const personalBest = useLive((state) => state.personalBest);
   const isLoaded = useLive((state) => state.totals !== null);
-  if (!isLoaded) return <Banner tone="neutral" icon="bicycle" title="Class is under way" />;
+  if (!isLoaded) return <BannerLine tone="neutral" icon="bicycle" title="Class is under way" />;
   if (!personalBest)
-    return <Banner tone="neutral" icon="flag-outline" title="This ride sets your best to beat" />;
+    return <BannerLine tone="neutral" icon="flag-outline" title="This ride sets your best to beat" />;
 
   const gapText = pace?.leadKj < 0 ? `${formatNumber(-pace.leadKj)} kJ behind` : 'Level';
   return (
-    <Banner
+    <BannerLine
       tone="neutral"
       icon="trophy-outline"
       title={`Your best: ${formatNumber(personalBest.energy)} kJ`}
@@ -51,7 +55,7 @@ function PersonalBestBanner({ pace }) {
 /** One line that is always present, so that the tiles under it never shift. The most urgent message wins. */
 export function RideBanner() {
   const navigation = useNavigation();
-  const hasZones = Boolean(useMember()?.zoneThresholds);
+  const hasZones = Boolean(useMember().zoneThresholds);
   const hasStrapHr = useHasStrapReading();
   const hasStudioHr = useLive((state) => Boolean(state.sample?.hr));
   const isFeedStale = useLive((state) => state.isFeedStale);
@@ -62,11 +66,11 @@ export function RideBanner() {
   if (failure) return <UnappliedPrivacyBanner onRetry={() => updatePrivacy(failure.changes)} />;
   if (pace?.isAhead) {
     const leadText = `+${formatNumber(pace.leadKj)} kJ`;
-    return <Banner tone="success" icon="trophy" title="On pace for a personal best" detail={leadText} />;
+    return <BannerLine tone="success" icon="trophy" title="On pace for a personal best" detail={leadText} />;
   }
   if (!hasZones && (hasStrapHr || hasStudioHr)) {
     return (
-      <Banner
+      <BannerLine
         icon="heart"
         title="Add your birth year for zones"
         actionLabel="Add"

@@ -29,7 +29,7 @@ const METRICS = {
 /** `metricName` is a key of METRICS. A compact tile is a quarter of the row, so its unit goes under the value. */
 export function SecondaryTile({ metricName, isCompact }) {
   const { label, fractionDigitCount, getUnit, getValue } = METRICS[metricName];
-  const units = useMember()?.units ?? 'metric';
+  const units = useMember().units;
   const unit = getUnit(units);
   // Selecting the text skips the render when only the hidden decimals change.
   const valueText = useLive(({ sample }) => {

@@ -21,7 +21,7 @@ export function SetupRows() {
         value={describeStrap(strap)}
         onPress={() => navigation.navigate('ConnectHeartRate')}
       />
-      {member?.zoneThresholds ? null : (
+      {member.zoneThresholds ? null : (
         <ListRow
           icon="speedometer-outline"
           title="Zones"

@@ -9,6 +9,7 @@ export function UnappliedPrivacyBanner({ error, onRetry }) {
       icon="alert-circle"
       title="Privacy change not applied"
       message={error && getErrorMessage(error)}
+      isSingleLine={!error}
       actionLabel="Retry"
       onAction={onRetry}
     />
