@@ -2,6 +2,18 @@ import { StyleSheet, Text } from 'react-native';
 import { FONT_FAMILIES, MAX_FONT_SCALE, TYPE_SCALE } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 
+// Inter's ascent plus descent, as a fraction of the font size.
+const NATURAL_LINE_HEIGHT_RATIO = 1.21;
+
+/**
+ * With a fixed `lineHeight`, `adjustsFontSizeToFit` shrinks native text to 4 pt whenever pixel rounding leaves its
+ * frame slightly shorter than the line. Margins give the font's own line the same height in the layout.
+ */
+function convertLineHeightToMargins({ lineHeight, ...typeStyle }) {
+  const marginVertical = (lineHeight - typeStyle.fontSize * NATURAL_LINE_HEIGHT_RATIO) / 2;
+  return { ...typeStyle, marginVertical, includeFontPadding: false };
+}
+
 /** `variant` is a key of TYPE_SCALE, `color` of `theme.colors` and `weight` of FONT_FAMILIES. */
 export function AppText({
   variant = 'body',
@@ -14,13 +26,14 @@ export function AppText({
   ...textProps
 }) {
   const { colors } = useTheme();
-  const isHeadingSize = TYPE_SCALE[variant].fontSize >= TYPE_SCALE.subtitle.fontSize;
+  const typeStyle = TYPE_SCALE[variant];
+  const isHeadingSize = typeStyle.fontSize >= TYPE_SCALE.subtitle.fontSize;
   return (
     <Text
       maxFontSizeMultiplier={compact || isHeadingSize ? MAX_FONT_SCALE.compact : MAX_FONT_SCALE.content}
       {...textProps}
       style={[
-        TYPE_SCALE[variant],
+        textProps.adjustsFontSizeToFit ? convertLineHeightToMargins(typeStyle) : typeStyle,
         { color: colors[color] },
         weight && { fontFamily: FONT_FAMILIES[weight] },
         align && { textAlign: align },

@@ -6,6 +6,10 @@ import { SurfaceContext } from '../context/SurfaceContext';
 import { createThemedStyles, useTheme } from '../context/ThemeContext';
 import { AppText } from './AppText';
 
+// ActionSheet reports its close while its Modal is still presented. iOS would present a system dialog from that
+// Modal, and then dismiss the dialog in its place.
+const MODAL_DISMISSAL_DELAY_MS = 150;
+
 const BACKDROP_PROPS = { role: 'button', 'aria-label': 'Close' };
 
 // Props are ignored once `visible` is false, so the content does not change while the sheet slides out.
@@ -47,7 +51,7 @@ const SheetContent = memo(
 
 /**
  * A modal bottom sheet whose content scrolls above a fixed `footer`. `onClose` reports a dismissal by the
- * member and must set `visible` to false. `onHidden` runs after every closing animation; iOS can present
+ * member and must set `visible` to false. `onHidden` runs once the sheet has left the screen; iOS can present
  * another sheet or a system dialog only from then on.
  */
 export function Sheet({ onHidden, ...contentProps }) {
@@ -70,7 +74,7 @@ export function Sheet({ onHidden, ...contentProps }) {
   function handleHidden() {
     const latestProps = latestPropsRef.current;
     if (latestProps.visible) latestProps.onClose();
-    latestProps.onHidden?.();
+    if (latestProps.onHidden) setTimeout(latestProps.onHidden, MODAL_DISMISSAL_DELAY_MS);
   }
 
   return (

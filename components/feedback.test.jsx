@@ -1,6 +1,7 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { AppText } from './AppText';
+import { Banner } from './Banner';
 import { Button } from './Button';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Sheet } from './Sheet';
@@ -43,6 +44,26 @@ describe('Toast', () => {
   });
 });
 
+describe('Banner', () => {
+  it('announces an error to screen readers', () => {
+    render(<Banner tone="danger" title="That didn't save." message="Try again." />);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("That didn't save. Try again.");
+  });
+});
+
+describe('AppText', () => {
+  it('has no fixed line height while it shrinks to fit', () => {
+    render(
+      <AppText variant="hero" adjustsFontSizeToFit>
+        247
+      </AppText>,
+    );
+
+    expect(StyleSheet.flatten(screen.getByText('247').props.style)).not.toHaveProperty('lineHeight');
+  });
+});
+
 describe('Sheet', () => {
   async function renderOpenSheet() {
     const props = { title: 'Pick a bike', onClose: jest.fn(), onHidden: jest.fn() };
@@ -68,6 +89,16 @@ describe('Sheet', () => {
 
     expect(props.onHidden).toHaveBeenCalledTimes(1);
     expect(props.onClose).not.toHaveBeenCalled();
+  });
+
+  it('calls onHidden only after its modal has unmounted', async () => {
+    const props = await renderOpenSheet();
+    props.onHidden.mockImplementation(() => screen.queryByText('Pick a bike') !== null);
+
+    screen.rerender(<Sheet {...props} visible={false} />);
+    await waitFor(() => expect(props.onHidden).toHaveBeenCalled());
+
+    expect(props.onHidden).toHaveReturnedWith(false);
   });
 
   it('keeps its last content during the closing animation', async () => {

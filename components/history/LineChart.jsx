@@ -12,6 +12,8 @@ import { ChartPlot, createPlotGeometry, PLOT_INSET } from './ChartPlot';
 export const VALUE_AXIS_WIDTH = 34;
 const PLOT_HEIGHT = 112;
 const LABEL_WIDTH = 72;
+// One line of the axis text at the largest font scale.
+const LABEL_HEIGHT = 20;
 const MARKER_SIZE = 13;
 const DRAG_THRESHOLD = 8;
 const HOLD_DURATION_MS = 200;
@@ -31,10 +33,8 @@ function createScrubGesture({ onMove, onEnd }) {
   );
 }
 
-function AxisLabel({ style, ...textProps }) {
-  return (
-    <AppText variant="micro" weight="regular" color="textSecondary" compact style={style} {...textProps} />
-  );
+function AxisLabel(textProps) {
+  return <AppText variant="micro" weight="regular" color="textSecondary" compact {...textProps} />;
 }
 
 function getLabelPosition(fraction, { getX }) {
@@ -85,7 +85,7 @@ export function LineChart({
   return (
     <View accessible role="img" aria-label={summary} style={styles.chart}>
       {geometry.axis.ticks.map((tick) => (
-        <View key={tick} style={[styles.valueLabel, { top: geometry.getY(tick) - PLOT_INSET }]}>
+        <View key={tick} style={[styles.valueLabel, { top: geometry.getY(tick) - LABEL_HEIGHT / 2 }]}>
           <AxisLabel>{formatAxisValue(tick)}</AxisLabel>
         </View>
       ))}
@@ -131,7 +131,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   chart: { marginRight: -SPACING.xs },
   plot: { height: PLOT_HEIGHT + SPACING.lg, marginLeft: VALUE_AXIS_WIDTH - PLOT_INSET },
   layers: { flex: 1, pointerEvents: 'none' },
-  valueLabel: { position: 'absolute', height: 2 * PLOT_INSET, justifyContent: 'center' },
+  valueLabel: { position: 'absolute', height: LABEL_HEIGHT, justifyContent: 'center' },
   timeLabel: { position: 'absolute', top: PLOT_HEIGHT, width: LABEL_WIDTH },
   cursor: {
     position: 'absolute',
