@@ -71,6 +71,30 @@ it.each([
   expect(screen.getByText(title)).toBeOnTheScreen();
 });
 
+it('finds straps on a second scan after the first has failed', async () => {
+  await scanForStraps((bluetooth) => {
+    jest.spyOn(bluetooth, 'startScan').mockImplementationOnce(({ onError }) => {
+      const timeoutId = setTimeout(() => onError({ code: 'failed' }));
+      return () => clearTimeout(timeoutId);
+    });
+  });
+  expect(screen.getByText("The scan didn't start")).toBeOnTheScreen();
+
+  await pressButton('Scan again');
+  expect(screen.getByRole('button', { name: /^Polar H10/ })).toBeOnTheScreen();
+});
+
+it('pairs a strap on a second tap after the first has failed', async () => {
+  const { services } = await scanForStraps();
+  services.bluetooth.loseSignal();
+  await pressButton(/^Polar H10/);
+  expect(screen.getByText("That strap didn't connect")).toBeOnTheScreen();
+
+  services.bluetooth.restoreSignal();
+  await pressButton(/^Polar H10/);
+  expect(screen.getByText('Connected')).toBeOnTheScreen();
+});
+
 it('stops scanning when the screen closes', async () => {
   const { navigation, strapStore } = await scanForStraps();
   await act(async () => navigation.goBack());

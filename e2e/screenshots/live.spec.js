@@ -117,7 +117,7 @@ test('Live with long names, large numbers and 200 riders', async ({ openApp, stu
   await captureWithText(page, 'Starting any moment', 'live-waiting-long');
 
   await studio.client.setClassState(classSession.id, 'live', 6000);
-  await captureWithText(page, 'No data from your bike yet', 'live-no-bike-data');
+  await captureWithText(page, 'No bike data yet', 'live-no-bike-data');
   await page.getByRole('radio', { name: 'Leaderboard' }).click();
   await captureScreen(page, 'live-leaderboard-empty');
 
@@ -188,6 +188,25 @@ test('Connect Heart Rate', async ({ openApp, studio }) => {
   await pressButton(page, 'Scan for straps');
   await captureWithText(page, 'Looking for straps', 'strap-scanning');
   await captureWithText(page, 'No straps found', 'strap-nothing-found');
+});
+
+test('Connect Heart Rate when a pairing or a scan fails', async ({ openApp, studio }) => {
+  const page = await openLiveTab(await openApp({ member: await createTestMember({ studio }) }));
+  await pressButton(page, /^Heart rate strap/);
+  await pressButton(page, 'Scan for straps');
+  await expect(page.getByText('TICKR')).toBeVisible();
+  await setBluetooth(page, 'loseSignal');
+  await pressButton(page, /^Polar H10/);
+  await captureWithText(page, "That strap didn't connect", 'strap-pairing-failed');
+
+  await page.evaluate(() => {
+    globalThis.pedalumeServices.bluetooth.startScan = ({ onError }) => {
+      const timeoutId = setTimeout(() => onError({ code: 'failed' }));
+      return () => clearTimeout(timeoutId);
+    };
+  });
+  await pressButton(page, 'Scan again');
+  await captureWithText(page, "The scan didn't start", 'strap-scan-failed');
 });
 
 test('Privacy', async ({ openApp, studio }) => {
