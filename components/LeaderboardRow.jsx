@@ -45,7 +45,6 @@ export const LeaderboardRow = memo(function LeaderboardRow({
   maxEnergy,
   detail,
   isPinned = false,
-  style,
 }) {
   const styles = useStyles();
   const rowColors = isPinned ? PINNED_COLORS : getRowColors({ rank, hidden, isSelf });
@@ -62,7 +61,7 @@ export const LeaderboardRow = memo(function LeaderboardRow({
     <View
       accessible
       aria-label={spokenParts.filter(Boolean).join(', ')}
-      style={[styles.row, isSelf && styles.self, isPinned && styles.pinned, style]}
+      style={[styles.row, isSelf && styles.self, isPinned && styles.pinned]}
     >
       <AppText
         variant="rowTitle"
@@ -73,7 +72,7 @@ export const LeaderboardRow = memo(function LeaderboardRow({
         compact
         style={styles.rank}
       >
-        {rank ?? '—'}
+        {formatNumber(rank)}
       </AppText>
       <Avatar
         name={avatarName}

@@ -6,9 +6,9 @@ import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 
 /** The card around related ListRows and ToggleRows. */
-export function ListGroup({ children, style, ...cardProps }) {
+export function ListGroup({ children, ...cardProps }) {
   return (
-    <Card {...cardProps} style={[styles.group, style]}>
+    <Card {...cardProps} style={styles.group}>
       {children}
     </Card>
   );

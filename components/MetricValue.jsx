@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
+import { MISSING_VALUE } from '../utils/format';
 import { AppText } from './AppText';
 
 const UNIT_VARIANTS = {
@@ -32,7 +33,7 @@ export function MetricValue({
         adjustsFontSizeToFit
         style={[styles.value, valueStyle]}
       >
-        {hasValue ? value : '—'}
+        {hasValue ? value : MISSING_VALUE}
       </AppText>
       {unit ? (
         <AppText variant={UNIT_VARIANTS[variant] ?? 'caption'} weight="regular" color={unitColor} compact>

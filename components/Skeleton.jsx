@@ -14,7 +14,7 @@ const PULSE_DURATION_MS = 900;
 const PULSE_MIN_OPACITY = 0.45;
 
 /** A pulsing placeholder. Give it the size of the content that replaces it. */
-export function Skeleton({ width, height, radius = RADIUS.card, style }) {
+export function Skeleton({ width, height, radius = RADIUS.card }) {
   const { colors, isDark } = useTheme();
   const isMotionReduced = useReducedMotion();
   const opacity = useSharedValue(1);
@@ -29,15 +29,15 @@ export function Skeleton({ width, height, radius = RADIUS.card, style }) {
   return (
     <Animated.View
       aria-hidden
-      style={[{ width, height, borderRadius: radius, backgroundColor }, style, pulseStyle]}
+      style={[{ width, height, borderRadius: radius, backgroundColor }, pulseStyle]}
     />
   );
 }
 
 /** A column of card placeholders, one per entry of `heights`, that screen readers announce as `label`. */
-export function SkeletonList({ heights, label = 'Loading', style }) {
+export function SkeletonList({ heights, label = 'Loading' }) {
   return (
-    <View accessible role="progressbar" aria-label={label} aria-busy style={[styles.list, style]}>
+    <View accessible role="progressbar" aria-label={label} aria-busy style={styles.list}>
       {heights.map((height, index) => (
         <Skeleton key={index} height={height} />
       ))}

@@ -57,7 +57,6 @@ export function StateView({
   message,
   actionLabel,
   onAction,
-  isActionLoading,
   children,
   style,
 }) {
@@ -78,7 +77,6 @@ export function StateView({
         <Button
           label={actionLabel ?? defaults.actionLabel}
           size="medium"
-          loading={isActionLoading}
           onPress={() => onAction()}
           style={styles.action}
         />

@@ -40,7 +40,7 @@ function TabButton({ route, options, isFocused, navigation }) {
   return (
     <PressableScale
       role="tab"
-      aria-label={options.tabBarAccessibilityLabel ?? label}
+      aria-label={label}
       aria-selected={isFocused}
       pressedScale={0.92}
       onPress={handlePress}

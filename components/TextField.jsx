@@ -10,7 +10,7 @@ import { PressableScale } from './PressableScale';
 const PASSWORD_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false };
 
 /** An inline error, announced to screen readers whenever `message` changes. */
-export function FieldError({ message }) {
+function FieldError({ message }) {
   const styles = useStyles();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);

@@ -30,12 +30,12 @@ function describeSegments(segments) {
 }
 
 /** Time per heart-rate zone. `zoneSeconds` has five entries; all zeros draw an empty track. */
-export function ZoneBar({ zoneSeconds, height = 4, style }) {
+export function ZoneBar({ zoneSeconds, height = 4 }) {
   const { colors, zoneColors } = useTheme();
   const segments = computeSegments(zoneSeconds);
   const cornerRadius = Math.min(height / 2, MAX_CORNER_RADIUS);
   return (
-    <View accessible role="img" aria-label={describeSegments(segments)} style={style}>
+    <View accessible role="img" aria-label={describeSegments(segments)}>
       <Svg width="100%" height={height}>
         {segments.length === 0 ? (
           <Rect width="100%" height={height} rx={cornerRadius} fill={colors.track} />

@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react';
 const DependenciesContext = createContext(null);
 
 export function DependenciesProvider({ dependencies, children }) {
-  return <DependenciesContext.Provider value={dependencies}>{children}</DependenciesContext.Provider>;
+  return <DependenciesContext value={dependencies}>{children}</DependenciesContext>;
 }
 
 /** Returns the object that `createDependencies` built: `{ services, apiClient, sessionStore, ... }`. */

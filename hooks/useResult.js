@@ -28,6 +28,8 @@ export function useFinalLeaderboard(classId) {
   return useQuery({
     queryKey: [...queryKeys.results, 'leaderboard', classId],
     queryFn: () => getFinalLeaderboard(apiClient, { classId }),
+    // A rider may have gone incognito since the last request.
+    staleTime: 0,
   });
 }
 

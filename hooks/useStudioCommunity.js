@@ -9,7 +9,7 @@ import { useMember } from './useMember';
 export function useStudioCommunity() {
   const { apiClient } = useDependencies();
   return useQuery({
-    queryKey: [...queryKeys.studio, 'community', useMember()?.homeStudioId],
+    queryKey: [...queryKeys.studio, 'community', useMember().homeStudioId],
     queryFn: () => getStudioCommunity(apiClient),
     staleTime: 0,
   });

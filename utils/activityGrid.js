@@ -1,6 +1,6 @@
 import { addDaysToKey, formatDayKey } from './studioTime';
 
-export const ACTIVITY_LEVEL_COUNT = 3;
+const ACTIVITY_LEVEL_COUNT = 3;
 // A month's name is about three columns wide.
 const MONTH_LABEL_COLUMN_COUNT = 3;
 

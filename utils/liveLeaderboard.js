@@ -18,7 +18,7 @@ function formatGap(leadingEntry, trailingEntry) {
 
 /** "3 kJ behind 3rd", or for the leader "12 kJ ahead of 2nd". `entries` are sorted and include `ownEntry`. */
 export function describeGap(entries, ownEntry) {
-  const entryAhead = entries.filter(({ rank }) => rank < ownEntry.rank).pop();
+  const entryAhead = entries.findLast(({ rank }) => rank < ownEntry.rank);
   if (entryAhead) return `${formatGap(entryAhead, ownEntry)} behind ${formatOrdinal(entryAhead.rank)}`;
 
   const entryBehind = entries.find((entry) => entry !== ownEntry);

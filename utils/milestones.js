@@ -1,4 +1,5 @@
-import { formatCount, formatNumber } from './format';
+import { formatNumber } from './format';
+import { formatClassCount } from './resultText';
 
 const MAX_FEATURED_COUNT = 8;
 
@@ -10,7 +11,7 @@ export const isUpcoming = (milestone) => milestone.progress !== undefined;
 export function getMilestoneTitle({ kind, threshold, classType }) {
   if (kind === 'pb') return `${classType} best: ${formatNumber(threshold)} kJ`;
   if (kind === 'energy') return `${formatNumber(threshold)} kJ in total`;
-  return threshold === 1 ? 'First class' : formatCount(threshold, 'class', 'classes');
+  return threshold === 1 ? 'First class' : formatClassCount(threshold);
 }
 
 /** The two short lines of a milestone's tile. */
@@ -30,7 +31,7 @@ export function getMilestoneTileTexts(milestone) {
 /** "13 classes" or "1,250 kJ". Energy is rounded up, so that an unreached milestone never has zero left. */
 export function formatRemaining({ kind, threshold, progress }) {
   const remaining = Math.ceil(threshold - progress);
-  return kind === 'classes' ? formatCount(remaining, 'class', 'classes') : `${formatNumber(remaining)} kJ`;
+  return kind === 'classes' ? formatClassCount(remaining) : `${formatNumber(remaining)} kJ`;
 }
 
 const isFirstOfItsKind = (milestone, index, milestones) =>

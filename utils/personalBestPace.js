@@ -1,4 +1,4 @@
-export const PACE_START_SECONDS = 60;
+const PACE_START_SECONDS = 60;
 
 // Between these two leads the previous verdict stands, so that a ride level with the best does not flicker.
 const MIN_LEAD_TO_GAIN_KJ = 2;

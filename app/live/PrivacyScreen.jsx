@@ -1,9 +1,8 @@
 import { PrivacyToggles } from '../../components/live/PrivacyToggles';
 import { UnappliedPrivacyBanner } from '../../components/live/UnappliedPrivacyBanner';
+import { PendingContent } from '../../components/PendingContent';
 import { LeaderboardPreview } from '../../components/profile/LeaderboardPreview';
 import { Screen } from '../../components/Screen';
-import { SkeletonList } from '../../components/Skeleton';
-import { StateView } from '../../components/StateView';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMember } from '../../hooks/useMember';
 import { usePrivacy } from '../../hooks/usePrivacy';
@@ -11,11 +10,17 @@ import { usePrivacy } from '../../hooks/usePrivacy';
 export function PrivacyScreen({ navigation }) {
   const member = useMember();
   const isOffline = useIsOffline();
-  const { privacy, isError, refetch, pendingChanges, failure, updatePrivacy } = usePrivacy();
+  const { privacy, isError, error, refetch, pendingChanges, failure, updatePrivacy } = usePrivacy();
 
   function renderContent() {
-    if (!privacy && isError) return <StateView kind={isOffline ? 'offline' : 'error'} onAction={refetch} />;
-    if (!privacy) return <SkeletonList heights={[106, 66, 240]} label="Loading privacy settings" />;
+    if (!privacy)
+      return (
+        <PendingContent
+          query={{ isError, error, refetch }}
+          heights={[106, 66, 240]}
+          label="privacy settings"
+        />
+      );
     return (
       <>
         <LeaderboardPreview member={member} privacy={privacy} />

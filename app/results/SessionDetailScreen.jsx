@@ -55,7 +55,7 @@ export function SessionDetailScreen({ navigation, route }) {
   const detail = detailQuery.data;
   const isCelebrating = celebrate && detail?.milestones.length > 0;
 
-  if (!result || !member) {
+  if (!result) {
     return (
       <Screen title="Your ride" eyebrow="" isOffline={isOffline} onBack={navigation.goBack}>
         <PendingContent query={detailQuery} heights={[100, 64, 64, 280]} label="your ride" />

@@ -88,12 +88,12 @@ function Community({ community, onFindClass }) {
 
 export function StudioScreen({ navigation }) {
   const communityQuery = useStudioCommunity();
-  const studio = useMember()?.homeStudio;
+  const studio = useMember().homeStudio;
   const isOffline = useIsOffline();
   return (
     <Screen
-      title={studio?.name}
-      eyebrow={studio && `Your studio · ${studio.city}`}
+      title={studio.name}
+      eyebrow={`Your studio · ${studio.city}`}
       isOffline={isOffline}
       onBack={navigation.goBack}
       onRefresh={communityQuery.refetch}

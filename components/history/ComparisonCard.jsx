@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SPACING } from '../../constants/theme';
+import { LAYOUT, RADIUS, SPACING } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import { createTimeLabels } from '../../utils/chartAxis';
 import { formatDuration, formatNumber } from '../../utils/format';
@@ -130,7 +130,7 @@ export function ComparisonCard({ detail, onOpenResult }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { padding: 0, paddingBottom: SPACING.xs },
-  content: { gap: SPACING.sm, padding: 14, paddingBottom: SPACING.xs },
+  content: { gap: SPACING.sm, padding: LAYOUT.cardPadding, paddingBottom: SPACING.xs },
   legend: { flexDirection: 'row' },
   legendEntry: { flex: 1 },
   legendName: { flexDirection: 'row', alignItems: 'center', gap: 6 },

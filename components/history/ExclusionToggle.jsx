@@ -1,13 +1,11 @@
-import { getErrorMessage } from '../../api/errors';
 import { useResultExclusion } from '../../hooks/useResult';
 import { ListGroup } from '../ListRow';
-import { useToast } from '../Toast';
 import { ToggleRow } from '../ToggleRow';
+import { useErrorToast } from '../useErrorToast';
 
 export function ExclusionToggle({ result }) {
-  const { showToast } = useToast();
+  const showError = useErrorToast();
   const { mutate, isPending, variables: pendingValue } = useResultExclusion(result.id);
-  const showError = (error) => showToast({ tone: 'danger', message: getErrorMessage(error) });
   return (
     <ListGroup>
       <ToggleRow
