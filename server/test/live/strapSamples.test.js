@@ -110,6 +110,18 @@ describe('POST /classes/:id/samples', () => {
     expect(await SessionResult.findOne({ where: { classId } })).toMatchObject({ avgHr: 160 });
   });
 
+  it('leaves out of the result what a phone recorded after the class had ended', async () => {
+    const { classId, members, setState, createStrapSample } = await createLiveClass(server, {
+      durationMin: 5,
+    });
+    await setState('finished');
+
+    const samples = [createStrapSample(590, 160), createStrapSample(900, 80)];
+    await uploadSamples(members[0], classId, samples).expect(204);
+
+    expect(await SessionResult.findOne({ where: { classId } })).toMatchObject({ avgHr: 160 });
+  });
+
   it('refuses power and energy', async () => {
     const { classId, members, createStrapSample } = await createLiveClass(server);
 

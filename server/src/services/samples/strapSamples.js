@@ -7,11 +7,14 @@ import { writeUnderClassLock } from './writeUnderClassLock.js';
 // A strap sample is `{ classId, memberId, recordedAt, hr }`.
 
 // Returns one row for each class whose shared lock is free, and stores the samples of those that are in state $2.
+// A phone that is offline at the finish goes on recording, so samples after both the finish and the planned end are
+// skipped.
 const INSERT_STRAP_SAMPLES = {
   name: 'insertStrapSamples',
   text: `
     WITH class AS (
-      SELECT id, state, duration_min, extract(epoch FROM started_at) * 1000 AS started_at_ms
+      SELECT id, state, duration_min, extract(epoch FROM started_at) * 1000 AS started_at_ms,
+        extract(epoch FROM finished_at) * 1000 AS finished_at_ms
       FROM class_sessions WHERE id = ANY ($1::uuid[])
       FOR SHARE SKIP LOCKED
     ), stored AS (
@@ -22,6 +25,7 @@ const INSERT_STRAP_SAMPLES = {
       JOIN bookings ON class_id = "classId" AND member_id = "memberId" AND status IN ${SQL_RIDER_STATUSES}
       CROSS JOIN floor(("recordedAtMs" - started_at_ms) / 1000) AS t
       WHERE t BETWEEN 0 AND duration_min * 60 + ${MAX_OVERTIME_SECONDS}
+        AND (t < duration_min * 60 OR finished_at_ms IS NULL OR "recordedAtMs" <= finished_at_ms)
       ORDER BY "classId", "memberId", "recordedAtMs"
       ON CONFLICT DO NOTHING
       RETURNING class_id
