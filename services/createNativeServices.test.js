@@ -9,7 +9,9 @@ import { AppState } from 'react-native';
 import { createFakeServices } from '../dev/fakes/createFakeServices';
 import { createNativeServices } from './createNativeServices';
 
-jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
 jest.mock('expo-calendar/legacy', () => ({}));
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0' } }));
 jest.mock('expo-haptics');
@@ -59,6 +61,12 @@ it.each([
   NetInfo.addEventListener.mock.lastCall[0]({ isConnected });
 
   expect(listener).toHaveBeenCalledWith(expectedIsOnline);
+});
+
+it('reads the network state again on a return to the foreground', () => {
+  AppState.addEventListener.mock.lastCall[1]('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 it('reports foreground and background but not inactive', () => {
