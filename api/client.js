@@ -2,8 +2,6 @@ import { ApiError, NetworkError } from './errors';
 import { errorSchema } from './generated/schemas';
 import { sendRequest, UNAVAILABLE_STATUSES } from './sendRequest';
 
-const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/gi;
-
 function parseJson(text, schema) {
   try {
     return schema.safeParse(JSON.parse(text));
@@ -81,16 +79,6 @@ export function createApiClient({
     return result;
   }
 
-  // The report is a new Error because `reason`, `fieldErrors` and `cause` can contain personal data.
-  function reportFailure(method, path, { status, code = 'unknown' }) {
-    const endpoint = `${method} ${path.split('?')[0].replace(UUID_PATTERN, ':id')}`;
-    crashReporter.recordError(new Error(`${endpoint} failed: ${code}`), {
-      endpoint,
-      code,
-      status: String(status ?? 'none'),
-    });
-  }
-
   async function request(method, path, options = {}) {
     if (!hasNetwork()) throw new NetworkError('offline');
 
@@ -98,7 +86,7 @@ export function createApiClient({
     try {
       return parseBody(await sendAuthorized(method, path, options), options);
     } catch (error) {
-      reportFailure(method, path, error);
+      crashReporter.recordError(error, { method, path });
       throw error;
     }
   }

@@ -1,4 +1,4 @@
-const OFFLINE_MESSAGE = "You're offline.";
+export const OFFLINE_MESSAGE = "You're offline.";
 const UNREACHABLE_MESSAGE = "We couldn't reach Pedalume. Check your connection and try again.";
 const TIMEOUT_MESSAGE = 'Pedalume is taking too long to answer. Try again.';
 const UNEXPECTED_MESSAGE = 'Something went wrong. Try again in a moment.';

@@ -4,6 +4,9 @@ import { NetworkError } from './errors';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
+// The timeout covers the body, and an export of a year's rides has several megabytes.
+const DOWNLOAD_TIMEOUT_MS = 120_000;
+
 /** Statuses with which the server or its proxy reports that it cannot serve any request. */
 export const UNAVAILABLE_STATUSES = [502, 503, 504];
 
@@ -30,7 +33,7 @@ export async function sendRequest(url, { fetch, isBinary, ...kyOptions }) {
     const response = await ky(url, {
       ...kyOptions,
       fetch: fetchWithBody,
-      timeout: REQUEST_TIMEOUT_MS,
+      timeout: isBinary ? DOWNLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
       retry: RETRY_POLICY,
     });
     return { response, body };

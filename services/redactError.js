@@ -1,4 +1,4 @@
-const REPORTED_FIELDS = ['source', 'operation', 'endpoint', 'method', 'path', 'status', 'code'];
+const REPORTED_FIELDS = ['source', 'operation', 'method', 'path', 'status', 'code'];
 const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/gi;
 const STACK_FRAME_PATTERN = /^\s+at /;
 
