@@ -12,6 +12,7 @@ import { createLiveDependencies } from './createLiveDependencies';
 /** Builds and wires the app's long-lived objects. Nothing runs until `start` and `restore` are called. */
 export function createDependencies(services) {
   const { apiUrl, fetch, keyValueStorage, tokenStorage, network, appLifecycle, crashReporter } = services;
+  const { pushNotifications, fileSharing } = services;
   const onError = (error) => {
     crashReporter.recordError(error);
   };
@@ -23,7 +24,8 @@ export function createDependencies(services) {
   const sessionStore = createSessionStore({
     tokenStorage,
     keyValueStorage,
-    onSignOut: queryCache.clear,
+    onSignOut: () =>
+      Promise.all([queryCache.clear(), pushNotifications.dismissAll(), fileSharing.deleteSharedFiles()]),
     onError,
   });
   const apiClient = createApiClient({

@@ -82,6 +82,12 @@ export function createPushNotifications() {
       return () => subscription.remove();
     },
 
+    /** Removes the delivered notifications from the phone, and a tap that no subscriber has received. */
+    async dismissAll() {
+      Notifications.clearLastNotificationResponse();
+      await Notifications.dismissAllNotificationsAsync();
+    },
+
     subscribeToArrivals(listener) {
       const subscription = Notifications.addNotificationReceivedListener((notification) =>
         listener(readPushData(notification)),

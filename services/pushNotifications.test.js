@@ -9,6 +9,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   addPushTokenListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -89,6 +90,17 @@ it('delivers the cold-start tap once when it also arrives as an event', () => {
   emitEvent(Notifications.addNotificationResponseReceivedListener, RESPONSE);
 
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+it('delivers no earlier tap after dismissAll', async () => {
+  emulateColdStartTap();
+  const pushNotifications = createPushNotifications();
+  const listener = jest.fn();
+
+  await pushNotifications.dismissAll();
+  pushNotifications.subscribeToTaps(listener);
+
+  expect(listener).not.toHaveBeenCalled();
 });
 
 it('delivers the data of a notification that arrives in the foreground', () => {

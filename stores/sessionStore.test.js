@@ -9,7 +9,7 @@ async function restartApp(services) {
 }
 
 function createKeychain(getToken) {
-  return { getToken, deleteToken: jest.fn(async () => {}) };
+  return { getToken, deleteToken: jest.fn(async () => {}), getTokensToRevoke: async () => [] };
 }
 
 describe('restore', () => {
@@ -68,6 +68,24 @@ describe('signOut', () => {
     await sessionStore.getState().signOut();
 
     expect(queryClient.getQueryData(['results'])).toBeUndefined();
+  });
+
+  it("dismisses the member's delivered notifications", async () => {
+    const { sessionStore, services } = await startDependencies();
+    const dismissAll = jest.spyOn(services.pushNotifications, 'dismissAll');
+
+    await sessionStore.getState().signOut();
+
+    expect(dismissAll).toHaveBeenCalledTimes(1);
+  });
+
+  it("deletes the member's exported file", async () => {
+    const { sessionStore, services } = await startDependencies();
+    await services.fileSharing.shareFile({ fileName: 'pedalume-data.json' });
+
+    await sessionStore.getState().signOut();
+
+    expect(services.fileSharing.lastFile).toBeNull();
   });
 
   it('keeps other stored values', async () => {

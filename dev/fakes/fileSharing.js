@@ -16,6 +16,9 @@ export function createFakeFileSharing() {
       fileSharing.lastFile = file;
       if (Platform.OS === 'web') downloadFile(file);
     },
+    async deleteSharedFiles() {
+      fileSharing.lastFile = null;
+    },
 
     lastFile: null,
   };

@@ -48,6 +48,7 @@ export function createFakePushNotifications({ keyValueStorage, platform }) {
       return taps.subscribe(listener);
     },
     subscribeToArrivals: arrivals.subscribe,
+    dismissAll: () => keyValueStorage.removeItem(COLD_START_TAP_KEY),
 
     /** Acts as a change in the phone's settings. */
     setPermission,
