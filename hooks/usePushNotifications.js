@@ -9,8 +9,10 @@ import { queryKeys } from './queryKeys';
 import { useMarkNotificationsRead } from './useInbox';
 import { useNotificationPermission } from './useNotificationPermission';
 
-async function synchronizeDevice({ apiClient, services }, isPermitted) {
-  if (isPermitted) await registerDevice(apiClient, await services.pushNotifications.getDeviceToken());
+// It reads the permission itself: on a return from the phone's settings, the rendered one is still the old one.
+async function synchronizeDevice({ apiClient, services: { pushNotifications } }) {
+  const isPermitted = (await pushNotifications.getPermission()) === 'granted';
+  if (isPermitted) await registerDevice(apiClient, await pushNotifications.getDeviceToken());
   else await unregisterDevice(apiClient);
   return isPermitted;
 }
@@ -20,10 +22,9 @@ function useDeviceRegistration() {
   const dependencies = useDependencies();
   const { pushNotifications } = dependencies.services;
   const { permission } = useNotificationPermission();
-  const isPermitted = permission === 'granted';
   const { refetch } = useQuery({
-    queryKey: ['deviceRegistration', isPermitted],
-    queryFn: () => synchronizeDevice(dependencies, isPermitted),
+    queryKey: ['deviceRegistration', permission],
+    queryFn: () => synchronizeDevice(dependencies),
     enabled: permission !== undefined,
     staleTime: 0,
     gcTime: 0,
