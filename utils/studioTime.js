@@ -1,7 +1,7 @@
 // An instant is an ISO 8601 string, a Date or milliseconds since the epoch. A day key is a calendar
 // date without a time zone, as 'yyyy-MM-dd'.
-import { addDays, differenceInCalendarDays, format, parseISO, startOfISOWeek } from 'date-fns';
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { addDays, differenceInCalendarDays, format, isEqual, parseISO, startOfISOWeek } from 'date-fns';
+import { formatInTimeZone, fromZonedTime, toZonedTime } from 'date-fns-tz';
 
 const DAY_KEY_PATTERN = 'yyyy-MM-dd';
 const SHORT_DAY_PATTERN = 'EEE d MMM';
@@ -35,14 +35,11 @@ export function formatRelativeDayKey(dayKey, todayKey, pattern) {
   return RELATIVE_DAY_NAMES[countDaysBetween(todayKey, dayKey)] ?? formatDayKey(dayKey, pattern);
 }
 
-// Patterns must not use the `z` tokens, which Hermes on iOS formats wrongly.
-function formatInZone(instant, timezone, pattern) {
-  return formatInTimeZone(new Date(instant), resolveAlias(timezone), pattern);
-}
-
 /** Returns functions that read and format instants in the studio's `timezone`, whatever the phone's is. */
 export function createStudioTime({ timezone, deviceTimezone, uses24HourClock }) {
-  const formatInstant = (instant, pattern) => formatInZone(instant, timezone, pattern);
+  // Patterns must not use the `z` tokens, which Hermes on iOS formats wrongly.
+  const formatInstant = (instant, pattern) =>
+    formatInTimeZone(new Date(instant), resolveAlias(timezone), pattern);
   const getDayKey = (instant) => formatInstant(instant, DAY_KEY_PATTERN);
   const formatTime = (instant) => formatInstant(instant, uses24HourClock ? 'HH:mm' : 'h:mm a');
   const formatDay = (instant, now, pattern) =>
@@ -88,8 +85,9 @@ export function createStudioTime({ timezone, deviceTimezone, uses24HourClock }) 
 
     /** Returns a note for the member when the phone's clock differs from the studio's at `instant`, else null. */
     getTimezoneNote(instant) {
-      const pattern = `${DAY_KEY_PATTERN} HH:mm`;
-      if (formatInstant(instant, pattern) === formatInZone(instant, deviceTimezone, pattern)) return null;
+      // A phone can report a zone that Intl rejects. Formatting would throw; this yields an unequal date.
+      const getClockTime = (zone) => toZonedTime(new Date(instant), resolveAlias(zone));
+      if (isEqual(getClockTime(timezone), getClockTime(deviceTimezone))) return null;
       return `Times are in studio time (${timezone.split('/').pop().replaceAll('_', ' ')})`;
     },
   };

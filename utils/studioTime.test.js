@@ -75,6 +75,10 @@ describe('time zone note', () => {
     expect(createTime({ deviceTimezone: 'Europe/London' }).getTimezoneNote(now)).toContain('New York');
   });
 
+  it("names the studio's zone when Intl rejects the phone's", () => {
+    expect(createTime({ deviceTimezone: 'GMT+0530' }).getTimezoneNote(now)).toContain('New York');
+  });
+
   it('is null for another zone with the same offset', () => {
     expect(createTime({ deviceTimezone: 'America/Toronto' }).getTimezoneNote(now)).toBeNull();
   });
