@@ -16,4 +16,4 @@ export const FULL_NAME_INPUT_PROPS = { autoComplete: 'name', autoCapitalize: 'wo
 
 export const DISPLAY_NAME_INPUT_PROPS = { autoComplete: 'off', autoCapitalize: 'words', autoCorrect: false };
 
-export const BIRTH_YEAR_INPUT_PROPS = { inputMode: 'numeric', autoComplete: 'birthdate-year' };
+export const BIRTH_YEAR_INPUT_PROPS = { inputMode: 'numeric', autoComplete: 'bday-year' };

@@ -25,6 +25,12 @@ export function useSetMember() {
   );
 }
 
+/** Returns the function that fetches the member again, and resolves when that has ended. */
+export function useRefetchMember() {
+  const { queryClient } = useDependencies();
+  return () => queryClient.invalidateQueries({ queryKey: queryKeys.me });
+}
+
 /** Refreshes the member on start, foreground, reconnection and invalidation of `queryKeys.me`. */
 export function useMemberRefresh() {
   const { apiClient, sessionStore } = useDependencies();

@@ -23,7 +23,7 @@ export function useSelectedDay(todayKey) {
 
 function useClassWeek(weekStartKey, selectedDayKey) {
   const { apiClient } = useDependencies();
-  const studioId = useMember()?.homeStudioId;
+  const studioId = useMember().homeStudioId;
   const studioTime = useStudioTime();
   const { enabled, refetchInterval } = useFocusedPolling();
   return useQuery({

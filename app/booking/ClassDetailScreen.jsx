@@ -58,7 +58,7 @@ function ClassDetail({ query, navigation, onOpenSchedule }) {
   const now = useServerTime();
   const studioTime = useStudioTime();
   const isOffline = useIsOffline();
-  const hasNumberedBikes = useMember()?.homeStudio?.hasNumberedBikes;
+  const { hasNumberedBikes } = useMember().homeStudio;
   const { requestBooking, isBookingPending, overlapSheetProps } = useBookingFlow();
   const cancelSheet = useSheet();
   const checkInSheet = useSheet();

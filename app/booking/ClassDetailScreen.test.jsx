@@ -1,9 +1,11 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { createBookingRoutes, createClass, getInstantInMinutes, NOW } from '../../test/bookingFactories';
 import { createUuid } from '../../test/factories';
 import { createErrorResponse } from '../../test/fakeApi';
+import { pressButton } from '../../test/formSteps';
 import { renderScreen } from '../../test/renderScreen';
 import { ClassDetailScreen } from './ClassDetailScreen';
 
@@ -20,7 +22,9 @@ async function renderClass(attributes, routes) {
 }
 
 const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => fireEventAsync.press(await findButton(name));
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 describe('an open class', () => {
   it("shows the spots left and the member's best", async () => {
@@ -138,6 +142,17 @@ describe('check-in', () => {
     await pressButton('Check in from my phone');
 
     expect(await screen.findByText("You're checked in")).toBeOnTheScreen();
+  });
+
+  it('is announced to a screen reader', async () => {
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    await renderClass(attributes);
+
+    await pressButton('Check In');
+    await pressButton('Check in from my phone');
+
+    await screen.findByText("You're checked in");
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("You're checked in");
   });
 
   it('is not confirmed when the server refuses', async () => {

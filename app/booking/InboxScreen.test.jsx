@@ -25,6 +25,9 @@ function renderInbox(...pages) {
   return renderScreen(InboxScreen, { now: NOW, routes });
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it('marks the unread entries as read, once', async () => {
   const unreadNotification = createNotification();
   const { api } = await renderInbox([unreadNotification, createNotification({ readAt: NOW })]);

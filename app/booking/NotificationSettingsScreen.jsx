@@ -23,7 +23,7 @@ const PERMISSION_EYEBROWS = {
 export function NotificationSettingsScreen({ navigation }) {
   const member = useMember();
   const isOffline = useIsOffline();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const { permission, requestPermission } = useNotificationPermission();
   const { mutate: updateProfile, isPending, variables: pendingChanges } = useUpdateProfile();
 
@@ -38,9 +38,11 @@ export function NotificationSettingsScreen({ navigation }) {
           icon="alarm-outline"
           title="Class reminders"
           subtitle="An hour before each class"
-          value={isPending ? pendingChanges.remindersEnabled : Boolean(member?.remindersEnabled)}
+          value={isPending ? pendingChanges.remindersEnabled : member.remindersEnabled}
           disabled={isOffline || isPending}
-          onValueChange={(remindersEnabled) => updateProfile({ remindersEnabled }, { onError: showError })}
+          onValueChange={(remindersEnabled) =>
+            updateProfile({ remindersEnabled }, { onError: showErrorToast })
+          }
         />
       </ListGroup>
       <SectionHeader title="Always included" />

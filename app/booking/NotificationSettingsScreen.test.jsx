@@ -7,6 +7,9 @@ import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 
 const getToggle = () => screen.getByRole('switch', { name: 'Class reminders' });
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it('turns reminders off', async () => {
   const member = createMember();
   const routes = { 'PUT /me': ({ body }) => ({ ...member, ...body }) };

@@ -7,6 +7,9 @@ import { UpcomingBookingsScreen } from './UpcomingBookingsScreen';
 const renderBookings = (classes) =>
   renderScreen(UpcomingBookingsScreen, { now: NOW, routes: createBookingRoutes(classes) });
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it('groups the bookings by day', async () => {
   await renderBookings(
     [60, 120, 24 * 60].map((startsInMinutes) => createClass({ startsInMinutes, booking: {} })),

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -11,9 +10,8 @@ import { PendingDeletionBanner } from '../../components/profile/PendingDeletionB
 import { PreferenceRows } from '../../components/profile/PreferenceRows';
 import { Screen } from '../../components/Screen';
 import { useDependencies } from '../../context/DependenciesContext';
-import { queryKeys } from '../../hooks/queryKeys';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useMember } from '../../hooks/useMember';
+import { useMember, useRefetchMember } from '../../hooks/useMember';
 import { usePrivacy } from '../../hooks/usePrivacy';
 import { useStrap } from '../../hooks/useStrap';
 import { useStudioTime } from '../../hooks/useStudioTime';
@@ -22,8 +20,9 @@ import { describeStrap } from '../../utils/strap';
 
 export function ProfileScreen({ navigation }) {
   const { appVersion } = useDependencies().services.device;
-  const queryClient = useQueryClient();
   const member = useMember();
+  const refetchMember = useRefetchMember();
+  const isOffline = useIsOffline();
   const { privacy, refetch: refetchPrivacy } = usePrivacy();
   const strap = useStrap();
   const { formatInstant } = useStudioTime();
@@ -32,13 +31,11 @@ export function ProfileScreen({ navigation }) {
     <Screen
       title="Profile"
       eyebrow={`Riding since ${formatInstant(member.createdAt, 'MMMM yyyy')}`}
-      isOffline={useIsOffline()}
+      isOffline={isOffline}
       actions={
         <IconButton icon="pencil" label="Edit profile" onPress={() => navigation.navigate('EditProfile')} />
       }
-      onRefresh={() =>
-        Promise.all([queryClient.invalidateQueries({ queryKey: queryKeys.me }), refetchPrivacy()])
-      }
+      onRefresh={() => Promise.all([refetchMember(), refetchPrivacy()])}
     >
       {member.deletionRequestedAt ? <PendingDeletionBanner member={member} /> : null}
       <MemberCard member={member} privacy={privacy} />

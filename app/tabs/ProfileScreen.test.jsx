@@ -3,6 +3,7 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { createMember } from '../../test/factories';
 import { createErrorResponse } from '../../test/fakeApi';
 import { pressButton } from '../../test/formSteps';
+import { createPrivacySettings } from '../../test/liveFactories';
 import { renderScreen } from '../../test/renderScreen';
 import { ProfileScreen } from './ProfileScreen';
 
@@ -21,6 +22,20 @@ it('marks the max heart rate as an estimate when none is set', async () => {
   await renderScreen(ProfileScreen, { member });
 
   expect(screen.getByLabelText('Max HR: 184 est.')).toBeOnTheScreen();
+});
+
+it('claims no leaderboard name while the privacy settings are unknown', async () => {
+  await renderScreen(ProfileScreen, { member, routes: { 'GET /me/privacy': createErrorResponse(500) } });
+
+  expect(screen.queryByText(/^Shown as/)).toBeNull();
+});
+
+it('shows the name that other riders see', async () => {
+  const routes = { 'GET /me/privacy': createPrivacySettings({ showRealName: true }) };
+
+  await renderScreen(ProfileScreen, { member, routes });
+
+  expect(await screen.findByText('Shown as Maya Okafor')).toBeOnTheScreen();
 });
 
 it('shows the weight in pounds after a change of units', async () => {

@@ -140,7 +140,7 @@ export function ScheduleScreen({ navigation }) {
   // This tab stays mounted for the whole session.
   usePushNotifications();
   // The key discards the filters and the selected day of a previous home studio.
-  return <StudioSchedule key={useMember()?.homeStudioId} navigation={navigation} />;
+  return <StudioSchedule key={useMember().homeStudioId} navigation={navigation} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,16 +2,13 @@ import { getErrorMessage } from '../../api/errors';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useStudioTime } from '../../hooks/useStudioTime';
 import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
+import { isUpcoming } from '../../utils/classStatus';
 import { formatCount } from '../../utils/format';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { ListGroup, ListRow } from '../ListRow';
 import { SkeletonList } from '../Skeleton';
 
 const CLOCK_INTERVAL_MS = 30_000;
-
-function isCancellable({ classSession }, now) {
-  return classSession.state === 'scheduled' && Date.parse(classSession.startAt) > now;
-}
 
 function describeConsequence(bookings) {
   if (!bookings) return 'Your history comes with you.';
@@ -29,7 +26,8 @@ export function ChangeStudioSheet({ homeStudio, ...sheetProps }) {
     staleTime: 0,
   });
   const hasFailed = Boolean(error) && !isFetching;
-  const bookings = error || isFetching ? undefined : data?.filter((booking) => isCancellable(booking, now));
+  const bookings =
+    error || isFetching ? undefined : data?.filter(({ classSession }) => isUpcoming(classSession, now));
 
   return (
     <ConfirmSheet

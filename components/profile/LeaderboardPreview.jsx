@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { getLeaderboardLabel } from '../../utils/leaderboardLabel';
 import { getVisibility } from '../../utils/privacy';
 import { Card } from '../Card';
 import { LeaderboardRow } from '../LeaderboardRow';
@@ -10,8 +11,7 @@ const EXAMPLE_RIDE = { rank: 4, energy: 301, metrics: '247 W · 78 rpm' };
 
 /** The member's leaderboard row as other riders and the studio's screen show it under `privacy`. */
 export function LeaderboardPreview({ member, privacy }) {
-  const { isHidden, showsRealName, showsPhoto, showsMetrics } = getVisibility(privacy);
-  const name = showsRealName ? member.fullName : member.displayName;
+  const { isHidden, showsPhoto, showsMetrics } = getVisibility(privacy);
   return (
     <Card style={styles.card}>
       <SectionHeader title="What others see" detail="Example ride" />
@@ -19,7 +19,7 @@ export function LeaderboardPreview({ member, privacy }) {
         <LeaderboardRow
           rank={EXAMPLE_RIDE.rank}
           energy={EXAMPLE_RIDE.energy}
-          label={isHidden ? 'Incognito' : name}
+          label={getLeaderboardLabel(member, privacy)}
           photoUrl={showsPhoto ? member.photoUrl : null}
           hidden={isHidden}
           detail={showsMetrics ? EXAMPLE_RIDE.metrics : undefined}

@@ -1,19 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { getVisibility } from '../../utils/privacy';
+import { getLeaderboardLabel } from '../../utils/leaderboardLabel';
 import { convertWeight, UNIT_LABELS } from '../../utils/units';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { Card } from '../Card';
 import { StatRow, StatTile } from '../StatTile';
-
-function getShownName(member, privacy) {
-  if (!privacy) return member.displayName;
-  const { isHidden, showsRealName } = getVisibility(privacy);
-  if (isHidden) return 'Incognito';
-  return showsRealName ? member.fullName : member.displayName;
-}
 
 export function MemberCard({ member, privacy }) {
   const { fullName, photoUrl, weightKg, units, birthYear, maxHr, estimatedMaxHr } = member;
@@ -27,7 +20,7 @@ export function MemberCard({ member, privacy }) {
             {fullName}
           </AppText>
           <AppText variant="footnote" color="textSecondary" numberOfLines={1}>
-            Shown as {getShownName(member, privacy)}
+            {privacy ? `Shown as ${getLeaderboardLabel(member, privacy)}` : member.displayName}
           </AppText>
         </View>
       </View>

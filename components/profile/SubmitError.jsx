@@ -1,6 +1,3 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-
 import { getErrorMessage, NetworkError } from '../../api/errors';
 import { Banner } from '../Banner';
 
@@ -13,8 +10,5 @@ function describeError(error) {
 
 /** Shows and announces a form's `error` that belongs to no field. Renders nothing without one. */
 export function SubmitError({ error }) {
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(getErrorMessage(error));
-  }, [error]);
-  return error ? <Banner {...describeError(error)} /> : null;
+  return error ? <Banner isAnnounced {...describeError(error)} /> : null;
 }

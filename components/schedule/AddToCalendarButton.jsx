@@ -18,7 +18,7 @@ function createEvent({ name, instructor, startAt, endAt, room, description, book
 /** Opens the phone's own dialog for a new event. */
 export function AddToCalendarButton({ classSession }) {
   const { calendar } = useDependencies().services;
-  const studio = useMember()?.homeStudio;
+  const studio = useMember().homeStudio;
   const { showToast } = useToast();
 
   async function addToCalendar() {

@@ -21,7 +21,7 @@ function getHint(booking) {
 export const BikeCard = memo(function BikeCard({ bikeMap, booking, isClassUpcoming }) {
   const { haptics } = useDependencies().services;
   const isOffline = useIsOffline();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const { mutate, isPending, variables } = usePickBike();
   const canPick = holdsSpot(booking) && isClassUpcoming;
   const hint = isClassUpcoming ? getHint(booking) : null;
@@ -29,7 +29,7 @@ export const BikeCard = memo(function BikeCard({ bikeMap, booking, isClassUpcomi
   function pickBike(bikeNumber) {
     mutate(
       { bookingId: booking.id, bikeNumber },
-      { onSuccess: haptics.signalConfirmation, onError: showError },
+      { onSuccess: haptics.signalConfirmation, onError: showErrorToast },
     );
   }
 

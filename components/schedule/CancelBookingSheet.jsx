@@ -1,4 +1,4 @@
-import { getErrorMessage } from '../../api/errors';
+import { getErrorMessage, OFFLINE_MESSAGE } from '../../api/errors';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useCancelBooking } from '../../hooks/useBookingMutations';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -46,7 +46,7 @@ export function CancelBookingSheet({ visible, classSession, onClose }) {
       isDestructive
       loading={isPending}
       disabled={isOffline}
-      error={isOffline ? "You're offline." : errorMessage}
+      error={isOffline ? OFFLINE_MESSAGE : errorMessage}
       onConfirm={() =>
         mutate(
           { bookingId: classSession.booking.id },

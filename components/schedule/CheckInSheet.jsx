@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { getErrorMessage } from '../../api/errors';
@@ -21,6 +21,7 @@ import { Sheet } from '../Sheet';
 import { OfflineNotice } from './OfflineNotice';
 
 const SCAN_POLL_INTERVAL_MS = 2000;
+const CHECKED_IN_TITLE = "You're checked in";
 const MAX_QR_CODE_SIZE = 208;
 const QR_CODE_HEIGHT_RATIO = 0.27;
 
@@ -67,6 +68,8 @@ function CheckInConfirmation({ classSession }) {
 
   useEffect(() => {
     haptics.signalSuccess();
+    // A scan at the desk replaces the sheet's content without any action of the member.
+    AccessibilityInfo.announceForAccessibility(CHECKED_IN_TITLE);
   }, [haptics]);
 
   return (
@@ -109,7 +112,7 @@ export function CheckInSheet({ sheet, classId, onOpenLive }) {
       <Sheet
         {...sheetProps}
         eyebrow={formatStart(classSession, now)}
-        title="You're checked in"
+        title={CHECKED_IN_TITLE}
         footer={
           <>
             <Button label="Go to Live" icon="pulse" onPress={() => sheet.close(onOpenLive)} />

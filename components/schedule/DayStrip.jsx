@@ -8,7 +8,8 @@ import { useDependencies } from '../../context/DependenciesContext';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import { useStudioTime } from '../../hooks/useStudioTime';
 import { holdsSpot } from '../../utils/classStatus';
-import { formatDayKey } from '../../utils/studioTime';
+import { DAYS_PER_WEEK, getPageStartKey } from '../../utils/schedule';
+import { addDaysToKey, formatDayKey } from '../../utils/studioTime';
 import { AppText } from '../AppText';
 
 const DAY_HEIGHT = 60;
@@ -19,7 +20,7 @@ function Day({ date, marking = {}, onPress }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { haptics } = useDependencies().services;
-  const { isSelected = false, isToday, hasSpot, hasBooking } = marking;
+  const { isOnPage, isSelected = false, isToday, hasSpot, hasBooking } = marking;
   const dayKey = date.dateString;
   const bookingLabel = hasBooking && (hasSpot ? 'booked' : 'on a waitlist');
   const weekdayColor = isToday ? 'accent' : 'textSecondary';
@@ -32,6 +33,8 @@ function Day({ date, marking = {}, onPress }) {
 
   return (
     <Pressable
+      // A screen reader would otherwise visit the five pages that are mounted on each side.
+      aria-hidden={!isOnPage}
       role="radio"
       aria-checked={isSelected}
       aria-label={[formatDayKey(dayKey, 'EEEE d MMMM'), isToday && 'today', bookingLabel]
@@ -61,6 +64,10 @@ function Day({ date, marking = {}, onPress }) {
 function createMarkings({ dayKey, todayKey, bookedClasses, studioTime }) {
   const markings = {};
   const markDay = (key, marking) => Object.assign((markings[key] ??= {}), marking);
+  const pageStartKey = getPageStartKey(dayKey, todayKey);
+  for (let index = 0; index < DAYS_PER_WEEK; index += 1) {
+    markDay(addDaysToKey(pageStartKey, index), { isOnPage: true });
+  }
   markDay(todayKey, { isToday: true });
   markDay(dayKey, { isSelected: true });
   for (const { startAt, booking } of bookedClasses) {

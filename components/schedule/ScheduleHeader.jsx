@@ -6,13 +6,13 @@ import { IconButton } from '../IconButton';
 import { ScreenHeader } from '../ScreenHeader';
 
 export function ScheduleHeader({ bookedClasses, filterCount, unreadCount, onOpenFilters, onOpenInbox }) {
-  const studio = useMember()?.homeStudio;
+  const studio = useMember().homeStudio;
   const isOffline = useIsOffline();
   const spotCount = bookedClasses.filter(({ booking }) => holdsSpot(booking)).length;
   return (
     <ScreenHeader
       title="Schedule"
-      eyebrow={joinParts(studio?.name, spotCount > 0 && `${spotCount}\u00A0booked`)}
+      eyebrow={joinParts(studio.name, spotCount > 0 && `${spotCount}\u00A0booked`)}
       isOffline={isOffline}
       actions={
         <>

@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useSetWaitlistDeadline } from '../../hooks/useBookingMutations';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useSheet } from '../../hooks/useSheet';
 import { useStudioTime } from '../../hooks/useStudioTime';
 import { isWaitlisted } from '../../utils/classStatus';
 import { formatNumber } from '../../utils/format';
@@ -35,9 +35,9 @@ function WaitlistOdds({ position, promotedCount, classCount }) {
 function WaitlistDeadline({ classSession, now }) {
   const studioTime = useStudioTime();
   const isOffline = useIsOffline();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const { mutate, isPending } = useSetWaitlistDeadline();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useSheet();
   const { id: bookingId, waitlistExpiresAt } = classSession.booking;
   const deadline = waitlistExpiresAt
     ? studioTime.formatDayAndTime(waitlistExpiresAt, now)
@@ -50,16 +50,15 @@ function WaitlistDeadline({ classSession, now }) {
         title="Take me off if I'm not in"
         subtitle={isPending ? 'Saving…' : deadline}
         disabled={isOffline || isPending}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={sheet.open}
       />
       <OptionSheet
-        visible={isSheetVisible}
+        {...sheet.props}
         title="Take me off if I'm not in"
         message="After this time we won't book you, so you can make other plans."
-        options={isSheetVisible ? listDeadlineOptions(classSession, now, studioTime) : []}
+        options={sheet.props.visible ? listDeadlineOptions(classSession, now, studioTime) : []}
         value={waitlistExpiresAt}
-        onSelect={(value) => mutate({ bookingId, waitlistExpiresAt: value }, { onError: showError })}
-        onClose={() => setIsSheetVisible(false)}
+        onSelect={(value) => mutate({ bookingId, waitlistExpiresAt: value }, { onError: showErrorToast })}
       />
     </ListGroup>
   );

@@ -22,7 +22,7 @@ function createConfirmationToast(classSession, booking) {
 export function useBookingFlow() {
   const { serverClock, services } = useDependencies();
   const { showToast } = useToast();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const { requestPermissionOnce } = useNotificationPermission();
   const { data: cachedBookings, refetch: refetchBookings } = useUpcomingBookings();
   const { mutateAsync: sendBooking } = useBookClass();
@@ -37,7 +37,7 @@ export function useBookingFlow() {
       showToast(createConfirmationToast(classSession, booking));
       requestPermissionOnce().catch(services.crashReporter.recordError);
     } catch (error) {
-      showError(error);
+      showErrorToast(error);
     } finally {
       setPendingClasses((classes) => classes.filter((pendingClass) => pendingClass !== classSession));
     }
