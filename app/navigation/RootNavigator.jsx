@@ -11,7 +11,7 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
-const memberScreens = [
+export const memberScreens = [
   { name: 'Tabs', component: TabNavigator },
   ...bookingScreens,
   ...liveScreens,
