@@ -190,9 +190,14 @@ describe('erasure', () => {
     await runComputeResults(classSession);
 
     await eraseMember();
+    await insertStudioSamples({ classSession, member: runnerUp }, [{ t: 1, energy: 410 }]);
     await runComputeResults(classSession);
 
-    expect(await findTestResult({ classSession, member: runnerUp })).toMatchObject({ rank: 2, riders: 2 });
+    expect(await findTestResult({ classSession, member: runnerUp })).toMatchObject({
+      energy: 410,
+      rank: 2,
+      riders: 2,
+    });
   });
 
   it("closes the member's socket", async () => {

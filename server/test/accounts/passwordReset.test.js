@@ -1,10 +1,11 @@
 import { addMinutes } from 'date-fns';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { startMailSink } from '../../dev/standIns.js';
 import { createAccountJobs } from '../../src/jobs/accountJobs.js';
 import { PasswordReset } from '../../src/models/index.js';
 import { createMailer } from '../../src/transports/mailer.js';
 import { registerTestMember, TEST_PASSWORD } from '../support/accountFactories.js';
+import { setClock } from '../support/clock.js';
 import { findTablesContaining } from '../support/databaseContents.js';
 import { runDueJobs } from '../support/jobs.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -28,13 +29,12 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  vi.useRealTimers();
   await PasswordReset.destroy({ where: {} });
   await mailSink.stop();
 });
 
 function advanceClock(minuteCount) {
-  vi.useFakeTimers({ toFake: ['Date'], now: addMinutes(new Date(), minuteCount) });
+  setClock(addMinutes(new Date(), minuteCount));
 }
 
 function sendQueuedMails() {

@@ -1,9 +1,10 @@
 import { addMinutes } from 'date-fns';
-import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { afterEach, describe, expect, it, onTestFinished } from 'vitest';
 import { selectRows } from '../../src/database/connection.js';
 import { createAccountJobs } from '../../src/jobs/accountJobs.js';
 import { ACCOUNT_LIMITS } from '../../src/services/accounts/rateLimits.js';
 import { registerTestMember, TEST_PASSWORD } from '../support/accountFactories.js';
+import { setClock } from '../support/clock.js';
 import { findTablesContaining } from '../support/databaseContents.js';
 import { createTestMember, createTestStudio } from '../support/factories.js';
 import { createTestConfig, setUpTestServer, startTestServer } from '../support/testServer.js';
@@ -11,7 +12,6 @@ import { createTestConfig, setUpTestServer, startTestServer } from '../support/t
 const server = setUpTestServer();
 
 afterEach(async () => {
-  vi.useRealTimers();
   await selectRows('DELETE FROM rate_limits');
 });
 
@@ -70,7 +70,7 @@ describe('the limits per account', () => {
   });
 
   it('say when to retry', async () => {
-    vi.useFakeTimers({ toFake: ['Date'] });
+    setClock(new Date());
     await exhaustSignIns('unknown@example.com');
 
     const response = await signIn('unknown@example.com');
@@ -83,7 +83,7 @@ describe('the limits per account', () => {
     const member = await registerTestMember();
     await exhaustSignIns(member.email);
 
-    vi.useFakeTimers({ toFake: ['Date'], now: addMinutes(new Date(), 16) });
+    setClock(addMinutes(new Date(), 16));
 
     expect((await signIn(member.email, TEST_PASSWORD)).status).toBe(200);
   });
@@ -165,7 +165,7 @@ describe('the stored counts', () => {
 
   it('are deleted by the cleanup job once they have expired', async () => {
     await signIn('unknown@example.com');
-    vi.useFakeTimers({ toFake: ['Date'], now: addMinutes(new Date(), 2) });
+    setClock(addMinutes(new Date(), 2));
 
     await createAccountJobs(server).tasks.deleteExpiredAccountRecords();
 

@@ -3,7 +3,8 @@ import { addHours } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 import { runInTransaction } from '../../src/database/connection.js';
 import { cancelUpcomingBookings } from '../../src/services/booking/cancelUpcomingBookings.js';
-import { createScenario, setClock } from '../support/bookingScenario.js';
+import { createScenario } from '../support/bookingScenario.js';
+import { setClock } from '../support/clock.js';
 import { createTestStudio } from '../support/factories.js';
 import { setUpTestServer } from '../support/testServer.js';
 

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { Booking } from '../../src/models/index.js';
-import { createScenario, setClock } from '../support/bookingScenario.js';
+import { createScenario } from '../support/bookingScenario.js';
+import { setClock } from '../support/clock.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();

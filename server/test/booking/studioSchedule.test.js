@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { addHours } from 'date-fns';
 import { describe, expect, it } from 'vitest';
-import { createClassBody, createScenario, setClock } from '../support/bookingScenario.js';
+import { createClassBody, createScenario } from '../support/bookingScenario.js';
+import { setClock } from '../support/clock.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();

@@ -1,7 +1,8 @@
 import { fromZonedTime } from 'date-fns-tz';
 import { beforeEach, expect, it } from 'vitest';
 import { Booking } from '../../src/models/index.js';
-import { createScenario, setClock } from '../support/bookingScenario.js';
+import { createScenario } from '../support/bookingScenario.js';
+import { setClock } from '../support/clock.js';
 import { createTestClass } from '../support/factories.js';
 import { setUpTestServer } from '../support/testServer.js';
 

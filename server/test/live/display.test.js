@@ -1,4 +1,5 @@
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { setClock } from '../support/clock.js';
 import { createTestStudio } from '../support/factories.js';
 import { createLiveClass, createSample } from '../support/liveClass.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -26,8 +27,7 @@ describe('GET /studio/classes/:id/display', () => {
       riders: [RIDER_WITH_METRICS],
     });
     await postSamples(createSample(members[0], 1, READINGS));
-    vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 10_000 });
-    onTestFinished(() => vi.useRealTimers());
+    setClock(Date.now() + 10_000);
 
     expect((await getDisplay()).body.items).toMatchObject([
       { energy: 1, powerW: null, cadenceRpm: null, hr: null },

@@ -1,5 +1,6 @@
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { SessionResult } from '../../src/models/index.js';
+import { setClock } from '../support/clock.js';
 import { createTestBooking, createTestMember } from '../support/factories.js';
 import { createLiveClass, createSample } from '../support/liveClass.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -61,8 +62,7 @@ describe('sample', () => {
   it('is not sent on connect when it is 10 s old', async () => {
     const { members, postSamples, connectRider } = await createLiveClass(server);
     await postSamples(createSample(members[0], 1));
-    vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 10_000 });
-    onTestFinished(() => vi.useRealTimers());
+    setClock(Date.now() + 10_000);
     const socket = await connectRider(members[0]);
 
     await postSamples(createSample(members[0], 11));

@@ -1,10 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { setCurrentTime, setUpTestRider } from './setUpTestRider.js';
+import { setClock } from '../support/clock.js';
+import { setUpTestRider } from './setUpTestRider.js';
 
 const rider = setUpTestRider();
 
 async function getSummary(now, rideDates = []) {
-  setCurrentTime(now);
+  setClock(now);
   await rider.createResults(rideDates.map((date) => ({ date })));
   return rider.getBody('/me/history');
 }

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { PrivacySettings } from '../../src/models/index.js';
+import { setClock } from '../support/clock.js';
 import {
   createTestBooking,
   createTestClass,
@@ -8,11 +9,11 @@ import {
   createTestStudio,
 } from '../support/factories.js';
 import { createFinishedClass, insertStudioSamples, runComputeResults } from '../support/resultFactories.js';
-import { setCurrentTime, setUpTestRider } from './setUpTestRider.js';
+import { setUpTestRider } from './setUpTestRider.js';
 
 const rider = setUpTestRider();
 
-beforeEach(() => setCurrentTime('2026-07-15T12:00Z'));
+beforeEach(() => setClock('2026-07-15T12:00Z'));
 
 /** Takes `[member, energy]` pairs; a null energy means no bike data. */
 async function rideClass(energyByMember) {

@@ -1,10 +1,11 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { selectRows } from '../../src/database/connection.js';
 import { enqueueJob } from '../../src/database/jobQueue.js';
+import { setClock } from '../support/clock.js';
 import { createTestBooking, createTestClass } from '../support/factories.js';
 import { runDueJobs } from '../support/jobs.js';
 import { findTestResult } from '../support/resultFactories.js';
-import { setCurrentTime, setUpTestRider } from './setUpTestRider.js';
+import { setUpTestRider } from './setUpTestRider.js';
 
 const rider = setUpTestRider();
 
@@ -14,7 +15,7 @@ let studioClient;
 
 // The planned end is 18:45.
 beforeEach(async () => {
-  setCurrentTime('2030-06-03T18:00Z');
+  setClock('2030-06-03T18:00Z');
   const { studio, member } = rider;
   classSession = await createTestClass({ studio, state: 'live', startAt: new Date(), startedAt: new Date() });
   booking = await createTestBooking({ classSession, member });
@@ -43,7 +44,7 @@ async function rideAndFinish(samples) {
 }
 
 async function runTaskAt(taskName, timestamp) {
-  setCurrentTime(timestamp);
+  setClock(timestamp);
   await enqueueJob(taskName, {}, { runAt: new Date(0) });
   await runDueJobs({ config: rider.server.config });
 }
@@ -115,7 +116,7 @@ describe('automatic finish', () => {
   });
 
   it('waits 30 minutes after the last sample of an overrunning class', async () => {
-    setCurrentTime('2030-06-03T19:00Z');
+    setClock('2030-06-03T19:00Z');
     await postSamples([{ t: 3600 }]);
 
     expect(await getStateAt('2030-06-03T19:29:59Z')).toBe('live');

@@ -1,14 +1,9 @@
 import { addMinutes } from 'date-fns';
-import { expect, onTestFinished, vi } from 'vitest';
+import { expect } from 'vitest';
 import { SPOT_STATUSES } from '../../src/models/Booking.js';
 import { Booking, Notification } from '../../src/models/index.js';
+import { setClock } from './clock.js';
 import { createTestClass, createTestMember, createTestStudio } from './factories.js';
-
-/** Sets the server's clock for the rest of the test. */
-export function setClock(time) {
-  vi.useFakeTimers({ toFake: ['Date'], now: new Date(time) });
-  onTestFinished(() => vi.useRealTimers());
-}
 
 /** Returns the body of the `PUT /studio/classes/:id` request that would create `classSession`. */
 export function createClassBody(classSession) {
