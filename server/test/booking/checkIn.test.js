@@ -59,6 +59,19 @@ describe("a member's check-in", () => {
     expect((await waitlistedMember.checkIn()).body.code).toBe('still_waitlisted');
   });
 
+  it("gives no rider a leaderboard id that is their bike's number", async () => {
+    const { classSession, addBookedMembers, setClockFromStart } = await createScenario(server, {
+      studio: { hasNumberedBikes: true },
+    });
+    const members = await addBookedMembers(3);
+    setClockFromStart(-5);
+
+    for (const member of members) await member.checkIn().expect(200);
+
+    const bookings = await Booking.findAll({ where: { classId: classSession.id }, raw: true });
+    expect(bookings.filter(({ entryId, bikeNumber }) => entryId === bikeNumber)).toEqual([]);
+  });
+
   it('is undone by a cancellation', async () => {
     const { member, setClockFromStart } = await createBookedClass();
     setClockFromStart(-5);

@@ -1,24 +1,21 @@
 import { addHours } from 'date-fns';
 import { publishClassChanged } from '../../database/events.js';
 import { RIDER_STATUSES } from '../../models/Booking.js';
-import { Booking, Member } from '../../models/index.js';
+import { Member } from '../../models/index.js';
 import { ConflictError } from '../../utils/errors.js';
 import { computeResults } from '../results/computeResults.js';
 import { findLowestFreeBikeNumber } from './bikes.js';
 import { changeBooking } from './changeBooking.js';
+import { generateEntryId } from './entryIds.js';
 import { assertHoldsSpot, createRefusal } from './refusals.js';
 
 const STUDIO_CHECK_IN_HOURS_AFTER_CLASS = 24;
 
 async function markCheckedIn(booking, classSession, transaction) {
-  const lastEntryId = await Booking.max('entryId', { where: { classId: classSession.id }, transaction });
+  const bikeNumber = booking.bikeNumber ?? (await findLowestFreeBikeNumber(classSession, transaction));
+  const entryId = await generateEntryId({ classId: classSession.id, bikeNumber }, transaction);
   await booking.update(
-    {
-      status: 'checkedIn',
-      checkedInAt: new Date(),
-      entryId: (lastEntryId ?? 0) + 1,
-      bikeNumber: booking.bikeNumber ?? (await findLowestFreeBikeNumber(classSession, transaction)),
-    },
+    { status: 'checkedIn', checkedInAt: new Date(), entryId, bikeNumber },
     { transaction },
   );
   await publishClassChanged(classSession.id, transaction);
