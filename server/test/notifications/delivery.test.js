@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, it, vi } from 'vitest';
 import { Session } from '../../src/models/index.js';
 import { createSession } from '../../src/services/accounts/authentication.js';
+import { runWithMemberLock } from '../../src/services/accounts/memberLocks.js';
 import { createScenario } from '../support/bookingScenario.js';
 import { runDueJobs } from '../support/jobs.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -114,4 +115,14 @@ it('accepts simultaneous registrations of one token', async () => {
   await Promise.all(members.map(({ client }) => registerDevice(client, device)));
 
   expect(await Session.count({ where: { deviceToken: device.token } })).toBe(1);
+});
+
+it("registers a token again without waiting for the member's lock", async () => {
+  const { member, device } = await createMemberWithDevice();
+
+  const response = await runWithMemberLock(member.member.id, () =>
+    member.client.put('/me/device').send(device).timeout(3000),
+  );
+
+  expect(response.status).toBe(204);
 });
