@@ -1,5 +1,5 @@
 import { FitWriter } from '@markw65/fit-file-writer';
-import { getTimezoneOffset } from 'date-fns-tz';
+import { formatInTimeZone } from 'date-fns-tz';
 import { combineReadings } from '../services/results/rideSeries.js';
 
 // FIT stores calories as a uint16 whose highest value means "invalid".
@@ -14,6 +14,11 @@ function convertToMetres(distanceKm) {
 
 function convertToMetresPerSecond(speedKmh) {
   return speedKmh === null ? null : speedKmh / 3.6;
+}
+
+// date-fns-tz's getTimezoneOffset reads its date as a local time, and so errs for hours around a clock change.
+function getLocalTime(instant, timezone) {
+  return new Date(formatInTimeZone(instant, timezone, "yyyy-MM-dd'T'HH:mm:ss.SSS'Z'"));
 }
 
 /** Returns the record fields of each second that has a sample. */
@@ -96,7 +101,7 @@ export function encodeFitActivity({ result, series }) {
   writer.writeMessage('session', { ...summaryFields, event: 'session', first_lap_index: 0, num_laps: 1 });
   writer.writeMessage('activity', {
     timestamp: endTime,
-    local_timestamp: endTime + getTimezoneOffset(result.studio.timezone, startedAt) / 1000,
+    local_timestamp: endTime + (getLocalTime(startedAt, result.studio.timezone) - startedAt) / 1000,
     total_timer_time: endTime - startTime,
     num_sessions: 1,
     type: 'manual',

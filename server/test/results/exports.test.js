@@ -30,6 +30,14 @@ describe('FIT export', () => {
     });
   });
 
+  it("has the studio's local time on the morning after the clocks go forward", async () => {
+    await rider.studio.update({ timezone: 'Australia/Sydney' });
+
+    const { activity } = await decodeExport({ date: '2026-10-03T22:00:00Z', samples });
+
+    expect(activity.local_timestamp).toEqual(new Date('2026-10-04T09:01:00Z'));
+  });
+
   it("has the ride's totals in its session and its lap", async () => {
     const expectedTotals = {
       start_time: new Date(date),
