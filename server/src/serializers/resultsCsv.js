@@ -4,6 +4,13 @@ const DISTANCE_UNITS = {
   metric: { symbol: 'km', kilometres: 1 },
   imperial: { symbol: 'mi', kilometres: 1.609344 },
 };
+const CSV_OPTIONS = {
+  escape_formulas: true,
+  record_delimiter: 'windows',
+  // Some spreadsheets also split at a semicolon or tab, which could start a formula in the middle of a name.
+  quoted_match: /[;\t\r\n]/,
+};
+
 const NUMBER_LIKE_PATTERN = /^[\d(.$€£][\d\s.,:/%()eE+-]*$/;
 
 /** A spreadsheet reads a name such as "3-2-1" or "007" as a date or a number, even in quotes. */
@@ -11,7 +18,7 @@ function formatName(name) {
   return NUMBER_LIKE_PATTERN.test(name) ? `'${name}` : name;
 }
 
-// Reusing one formatter per time zone keeps a history of thousands of rides from blocking the event loop.
+// Creating a formatter costs far more than using one, and a history has thousands of rides.
 const timeFormattersByZone = new Map();
 
 function formatTime(date, timeZone) {
@@ -51,16 +58,14 @@ function listColumns(distanceUnit) {
   ];
 }
 
-export function serializeResultsCsv(results, { units }) {
+/** @param resultPages An async iterable of arrays of results. */
+export async function serializeResultsCsv(resultPages, { units }) {
   const columns = listColumns(DISTANCE_UNITS[units]);
-  const headers = columns.map(([header]) => header);
-  const rows = results.map((result) => columns.map(([, getValue]) => getValue(result)));
-  return stringify([headers, ...rows], {
-    // Without the byte order mark Excel does not decode the file as UTF-8.
-    bom: true,
-    escape_formulas: true,
-    record_delimiter: 'windows',
-    // Some spreadsheets also split at a semicolon or tab, which could start a formula in the middle of a name.
-    quoted_match: /[;\t\r\n]/,
-  });
+  // Without the byte order mark Excel does not decode the file as UTF-8.
+  let csv = stringify([columns.map(([header]) => header)], { ...CSV_OPTIONS, bom: true });
+  for await (const results of resultPages) {
+    const rows = results.map((result) => columns.map(([, getValue]) => getValue(result)));
+    csv += stringify(rows, CSV_OPTIONS);
+  }
+  return csv;
 }

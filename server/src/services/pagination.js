@@ -32,3 +32,13 @@ export async function findPage(model, { dateAttribute, cursor, limit, where, ...
   );
   return { items: rows.slice(0, limit), nextCursor };
 }
+
+/** Yields the items of each page of findPage in turn, for a result that is too large to process at once. */
+export async function* readPages(model, options) {
+  let cursor;
+  do {
+    const page = await findPage(model, { ...options, cursor });
+    yield page.items;
+    cursor = page.nextCursor;
+  } while (cursor);
+}

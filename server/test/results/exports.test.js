@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { parse } from 'csv-parse/sync';
+import { subDays } from 'date-fns';
 import FitParser from 'fit-file-parser';
 import { describe, expect, it } from 'vitest';
+import { ClassSession, SessionResult } from '../../src/models/index.js';
 import { setUpTestRider } from './setUpTestRider.js';
 
 const rider = setUpTestRider();
@@ -121,6 +124,24 @@ describe('CSV export', () => {
       'Average heart rate (bpm)': '',
       Rank: '1',
     });
+  });
+
+  it('has each ride of a history longer than one page, newest first', async () => {
+    const result = (await rider.createResult({ energy: 0 })).get();
+    const classSession = await ClassSession.findByPk(result.classId, { raw: true });
+    const earlierResults = Array.from({ length: 150 }, (_, index) => ({
+      ...result,
+      id: randomUUID(),
+      classId: randomUUID(),
+      date: subDays(result.date, index + 1),
+      energy: index + 1,
+    }));
+    await ClassSession.bulkCreate(earlierResults.map(({ classId }) => ({ ...classSession, id: classId })));
+    await SessionResult.bulkCreate(earlierResults);
+
+    const rows = parse(await getCsv(), { bom: true, columns: true });
+
+    expect(rows.map((row) => Number(row['Energy (kJ)']))).toEqual([...Array(151).keys()]);
   });
 
   it('gives the distance in miles to an imperial member', async () => {

@@ -9,7 +9,7 @@ import {
   getResultDetail,
   getRideForExport,
   listResults,
-  listResultsForExport,
+  readResultPages,
   setResultExclusion,
 } from '../../services/results/memberResults.js';
 
@@ -27,8 +27,8 @@ export function createHistoryRouter() {
   });
 
   router.get('/me/results/csv', async ({ member }, response) => {
-    const results = await listResultsForExport(member.id);
-    response.attachment('pedalume-history.csv').send(serializeResultsCsv(results, member));
+    const csv = await serializeResultsCsv(readResultPages(member.id), member);
+    response.attachment('pedalume-history.csv').send(csv);
   });
 
   router.get('/me/history', async ({ member }, response) => {

@@ -10,7 +10,7 @@ import {
   Session,
   SessionResult,
 } from '../../models/index.js';
-import { findPage } from '../pagination.js';
+import { readPages } from '../pagination.js';
 import { ACCOUNT_LIMITS, consumeAttempt } from './rateLimits.js';
 
 const RIDE_PAGE_SIZE = 10;
@@ -31,20 +31,17 @@ function selectPendingSamples(table, columns, memberId) {
 }
 
 async function* readRides(memberId) {
-  let cursor;
-  do {
-    const { items, nextCursor } = await findPage(SessionResult, {
-      where: { memberId },
-      include: CLASS_SUMMARY,
-      dateAttribute: 'date',
-      limit: RIDE_PAGE_SIZE,
-      cursor,
-    });
-    for (const result of items) {
+  const pages = readPages(SessionResult, {
+    where: { memberId },
+    include: CLASS_SUMMARY,
+    dateAttribute: 'date',
+    limit: RIDE_PAGE_SIZE,
+  });
+  for await (const results of pages) {
+    for (const result of results) {
       yield { ...result.toJSON(), series: await RideSeries.findByPk(result.id, { raw: true }) };
     }
-    cursor = nextCursor;
-  } while (cursor);
+  }
 }
 
 /**

@@ -1,7 +1,7 @@
 import { runInTransaction } from '../../database/connection.js';
 import { Milestone, SessionResult } from '../../models/index.js';
 import { NotFoundError } from '../../utils/errors.js';
-import { findPage } from '../pagination.js';
+import { findPage, readPages } from '../pagination.js';
 import { lockMembers } from './lockMembers.js';
 import { findReferenceRide } from './personalBests.js';
 import { computeBestEfforts, computeEnergyCurve } from './rideCurves.js';
@@ -12,6 +12,7 @@ const NAME_INCLUDES = [
   { association: 'classSession', attributes: ['name', 'startedAt'] },
   { association: 'instructor', attributes: ['name'] },
 ];
+const EXPORT_PAGE_SIZE = 100;
 const EXPORT_INCLUDES = [...NAME_INCLUDES, { association: 'studio', attributes: ['name', 'timezone'] }];
 
 async function getOwnResult({ memberId, resultId }, findOptions) {
@@ -67,15 +68,13 @@ export async function getRideForExport({ memberId, resultId }) {
   return { result, series: await findRideSeries(result.id) };
 }
 
-/** Returns all of the member's results as plain objects, newest first. */
-export function listResultsForExport(memberId) {
-  return SessionResult.findAll({
+/** Yields all of the member's results as pages of plain objects, newest first. Other requests run between pages. */
+export function readResultPages(memberId) {
+  return readPages(SessionResult, {
+    dateAttribute: 'date',
+    limit: EXPORT_PAGE_SIZE,
     where: { memberId },
     include: EXPORT_INCLUDES,
-    order: [
-      ['date', 'DESC'],
-      ['id', 'DESC'],
-    ],
     raw: true,
     nest: true,
   });
