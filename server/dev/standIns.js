@@ -29,15 +29,9 @@ export function createFakePushSender(onPush) {
   };
 }
 
-function allowCrossOriginImages(request, response, next) {
-  response.setHeader('Cross-Origin-Resource-Policy', 'cross-origin');
-  next();
-}
-
 /** The browser preview has another origin than the API. A phone needs none of this. */
 export const previewMiddleware = [
   cors({ exposedHeaders: ['X-Server-Time', 'Retry-After', 'Content-Disposition'], maxAge: 3600 }),
-  allowCrossOriginImages,
 ];
 
 /** Serves an exported browser preview on loopback for the rest of the process's life, and returns its URL. */

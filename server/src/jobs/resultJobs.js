@@ -1,5 +1,5 @@
+import { listAbandonedClasses } from '../services/classes/listAbandonedClasses.js';
 import { setClassState } from '../services/classes/setClassState.js';
-import { listAbandonedClasses } from '../services/results/listAbandonedClasses.js';
 import { deleteExpiredSamples } from '../services/samples/deleteExpiredSamples.js';
 
 async function finishAbandonedClasses(logger) {
@@ -17,7 +17,7 @@ export function createResultJobs({ logger }) {
   return {
     tasks: {
       finishAbandonedClasses: () => finishAbandonedClasses(logger),
-      deleteExpiredSamples: () => deleteExpiredSamples(),
+      deleteExpiredSamples,
     },
     cronItems: [
       { task: 'finishAbandonedClasses', match: '* * * * *' },

@@ -7,7 +7,7 @@ export function serializeRideProgress({ totals, referenceRide, resultId }) {
     cadence: { sum: totals.cadenceSum, count: totals.cadenceCount },
     maxPowerW: totals.maxPowerW,
     recentPower: totals.recentPower,
-    personalBest: referenceRide ? serializeReferenceRide(referenceRide) : null,
+    personalBest: serializeReferenceRide(referenceRide),
     resultId,
   };
 }
