@@ -34,24 +34,24 @@ function createLimiter(limit) {
   });
 }
 
+// The limiter queries through the driver, so Sequelize does not classify its errors.
+function throwConvertedError(rejection) {
+  if (!(rejection instanceof RateLimiterRes)) throw convertDriverError(rejection);
+  throw new RateLimitError(Math.max(1, Math.ceil(rejection.msBeforeNext / 1000)));
+}
+
 /** Counts one attempt by `subject`, which is stored only as a hash. Throws RateLimitError past the limit. */
-export async function consumeAttempt(limit, subject) {
-  try {
-    await createLimiter(limit).consume(hashToken(subject));
-  } catch (rejection) {
-    // The limiter queries through the driver, so Sequelize does not classify its errors.
-    if (!(rejection instanceof RateLimiterRes)) throw convertDriverError(rejection);
-    throw new RateLimitError(Math.max(1, Math.ceil(rejection.msBeforeNext / 1000)));
-  }
+export function consumeAttempt(limit, subject) {
+  return createLimiter(limit).consume(hashToken(subject)).catch(throwConvertedError);
 }
 
 /** Takes back one counted attempt. */
 export function refundAttempt(limit, subject) {
-  return createLimiter(limit).reward(hashToken(subject));
+  return createLimiter(limit).reward(hashToken(subject)).catch(throwConvertedError);
 }
 
 export function clearAttempts(limit, subject) {
-  return createLimiter(limit).delete(hashToken(subject));
+  return createLimiter(limit).delete(hashToken(subject)).catch(throwConvertedError);
 }
 
 export async function clearAccountAttempts(email) {
