@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addMinutes, roundToNearestMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns';
 import { createMemberClient } from '../apiClients.js';
 import { SIMULATED_RIDERS } from '../seed/people.js';
 import { getInstructorId, INSTRUCTOR_NAMES, MAIN_STUDIO } from '../seed/studios.js';
@@ -20,7 +20,8 @@ export function createDropInFields(fields) {
     ...LARGE_ROOM,
     room: 'Studio 3',
     instructorId: getInstructorId(MAIN_STUDIO, INSTRUCTOR_NAMES[0]),
-    startAt: roundToNearestMinutes(addMinutes(new Date(), 20), { nearestTo: 5 }).toISOString(),
+    // Not rounded, because a ride is a personal best only against classes with an earlier startAt.
+    startAt: addMinutes(new Date(), 20).toISOString(),
     ...fields,
   };
 }

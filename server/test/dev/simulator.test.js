@@ -62,6 +62,17 @@ describe('the simulator', () => {
     expect((await getProgress(classId)).lastT).toBeNull();
   });
 
+  it('compares a demo ride with the one that ended just before', async () => {
+    const firstClassId = await startDemoClass();
+    await runTickAfter(5);
+    await simulator.endLiveClasses('finished');
+
+    const secondClassId = await startDemoClass();
+
+    const { resultId } = await getProgress(firstClassId);
+    expect((await getProgress(secondClassId)).personalBest).toMatchObject({ resultId });
+  });
+
   it('replays a recording without counting a repeated second or a power spike', async () => {
     const csvText = [HEADER, '0,200,,,,', '1,300,,,,', '1,900,,,,', '2,9000,,,,', '3,100,,,,'].join('\n');
 
