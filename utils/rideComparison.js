@@ -1,6 +1,19 @@
 import { formatEnergyMargin } from './resultText';
 
 const SPLIT_COUNT = 10;
+const CURVE_PRECISION_KJ = 0.1;
+
+/**
+ * Whether the bike's samples shaped `energyCurve`. With only a published total the server draws a straight line,
+ * whose gains and losses would be invented.
+ */
+export function hasMeasuredCurve({ energyCurve, energy, maxPowerW }) {
+  const getStraightEnergy = (step) => (energy * step) / (energyCurve.length - 1);
+  return (
+    maxPowerW !== null ||
+    energyCurve.some((value, step) => Math.abs(value - getStraightEnergy(step)) > CURVE_PRECISION_KJ)
+  );
+}
 
 /**
  * Divides a ride into equal parts and returns `{ startMin, endMin, energyGain }` for each: the kJ gained on the

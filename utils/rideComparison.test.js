@@ -1,5 +1,5 @@
 import { createEnergyCurve } from '../test/resultFactories';
-import { computeSplits, describeSplits } from './rideComparison';
+import { computeSplits, describeSplits, hasMeasuredCurve } from './rideComparison';
 
 const referenceCurve = createEnergyCurve(400);
 // 12 kJ more in the second tenth and 5 kJ less in the last.
@@ -23,4 +23,12 @@ it('describes identical rides as level', () => {
   const splits = computeSplits({ energyCurve: referenceCurve, durationMin: 45 }, referenceCurve);
 
   expect(describeSplits(splits)).toBe('Level from start to finish.');
+});
+
+it.each([
+  ['only a published total', { energyCurve: referenceCurve, energy: 400, maxPowerW: null }, false],
+  ['energy samples without power', { energyCurve, energy: 407, maxPowerW: null }, true],
+  ['constant power', { energyCurve: referenceCurve, energy: 400, maxPowerW: 150 }, true],
+])('tells whether the curve of a ride with %s was measured', (_, detail, isMeasured) => {
+  expect(hasMeasuredCurve(detail)).toBe(isMeasured);
 });

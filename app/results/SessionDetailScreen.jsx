@@ -17,14 +17,13 @@ import { useResult } from '../../hooks/useResult';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useStudioTime } from '../../hooks/useStudioTime';
 import { describeClass, hasBikeData } from '../../utils/resultText';
+import { hasMeasuredCurve } from '../../utils/rideComparison';
 
 function DetailSections({ detail, navigation }) {
-  // With only a published total the energy curve is a straight line, whose gains and losses would be invented.
-  const hasSamples = hasBikeData(detail) && detail.series.powerW.length > 0;
   return (
     <>
       <HeartRateCard detail={detail} />
-      {detail.comparison && hasSamples ? (
+      {detail.comparison && hasMeasuredCurve(detail) ? (
         <ComparisonCard
           detail={detail}
           onOpenResult={(resultId) => navigation.push('SessionDetail', { resultId })}

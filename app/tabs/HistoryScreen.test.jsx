@@ -27,6 +27,17 @@ function renderHistory({ summary, routes, now = HISTORY_NOW } = {}) {
 }
 
 describe('the list', () => {
+  async function renderWithFailedPage() {
+    const firstPage = createPage([createResult()], 'next');
+    const { api } = await renderHistory({
+      routes: { 'GET /me/results': ({ query }) => (query.cursor ? createErrorResponse(400) : firstPage) },
+    });
+    await screen.findByText('Power Climb');
+    await scrollToEnd();
+    await screen.findByText("Couldn't load earlier classes");
+    return { api };
+  }
+
   it('opens a ride', async () => {
     const result = createResult({ isPersonalBest: true });
     const { navigation } = await renderHistory({ routes: { 'GET /me/results': createPage([result]) } });
@@ -52,13 +63,7 @@ describe('the list', () => {
   });
 
   it('retries a page that failed to load', async () => {
-    const firstPage = createPage([createResult()], 'next');
-    const { api } = await renderHistory({
-      routes: { 'GET /me/results': ({ query }) => (query.cursor ? createErrorResponse(400) : firstPage) },
-    });
-    await screen.findByText('Power Climb');
-    await scrollToEnd();
-    await screen.findByText("Couldn't load earlier classes");
+    const { api } = await renderWithFailedPage();
 
     api.setRoutes({ 'GET /me/results': createPage([createResult({ className: 'Endurance' })]) });
     await press('button', 'Try again');
@@ -67,13 +72,7 @@ describe('the list', () => {
   });
 
   it('does not request a failed page again by itself', async () => {
-    const firstPage = createPage([createResult()], 'next');
-    const { api } = await renderHistory({
-      routes: { 'GET /me/results': ({ query }) => (query.cursor ? createErrorResponse(400) : firstPage) },
-    });
-    await screen.findByText('Power Climb');
-    await scrollToEnd();
-    await screen.findByText("Couldn't load earlier classes");
+    const { api } = await renderWithFailedPage();
 
     await scrollToEnd();
 
