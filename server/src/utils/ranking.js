@@ -5,8 +5,9 @@ export function roundEnergy(energy) {
 
 /** Returns a copy of each rider with its `rank`, best first. Ties share a rank: 1, 2, 2, 4. */
 export function rankByEnergy(riders) {
+  // V8 is several times slower at a spread that adds a field.
   const rankedRiders = riders
-    .map((rider) => ({ ...rider, energy: roundEnergy(rider.energy), rank: 0 }))
+    .map((rider) => Object.assign({ rank: 0 }, rider, { energy: roundEnergy(rider.energy) }))
     .sort((first, second) => second.energy - first.energy);
   rankedRiders.forEach((rider, index) => {
     const previousRider = rankedRiders[index - 1];

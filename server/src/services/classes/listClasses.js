@@ -33,8 +33,12 @@ export async function listClasses({ member, studioId = member.homeStudioId, from
   if (!studioId || studioId.toLowerCase() !== member.homeStudioId) throw new NotFoundError('Studio');
   const classSessions = await ClassSession.findAll({
     where: { studioId, startAt: { [Op.gte]: from, [Op.lt]: to } },
-    include: { model: Instructor, as: 'instructor' },
     order: ['startAt', 'room', 'id'],
   });
+  // An include would build the same few instructors again for every class.
+  const instructors = await Instructor.findAll({ where: { studioId }, raw: true });
+  for (const classSession of classSessions) {
+    classSession.instructor = instructors.find(({ id }) => id === classSession.instructorId);
+  }
   return createScheduleEntries(classSessions, member.id);
 }
