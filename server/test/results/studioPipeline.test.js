@@ -91,6 +91,14 @@ describe('after the finish', () => {
     expect((await result.reload()).energy).toBe(120);
   });
 
+  it('reports a second that the result already holds as skipped', async () => {
+    await rideAndFinish([{ t: 0 }, { t: 2 }]);
+
+    const { body } = await postSamples([{ t: 0 }, { t: 1 }, { t: 2 }, { t: 3 }, { t: 4 }]);
+
+    expect(body).toEqual({ storedCount: 3, skippedCount: 2 });
+  });
+
   it("creates a no-show's result from the stored samples at a staff check-in", async () => {
     await booking.update({ status: 'booked' });
     expect(await rideAndFinish([{ energy: 100 }])).toBeNull();

@@ -1,5 +1,6 @@
 import { formatSamplesStoredCall } from '../../database/events.js';
 import { runLiveStatement } from '../../database/livePool.js';
+import { dropMergedSamples } from './dropMergedSamples.js';
 import { SQL_RIDE_TUPLE } from './liveRides.js';
 import { MAX_OVERTIME_SECONDS, normalizeStudioSamples } from './sampleRules.js';
 import { SQL_SPOT_STATUSES } from './sqlStatuses.js';
@@ -72,11 +73,19 @@ const INSERT_STUDIO_SAMPLES = {
 
 /** Stores a studio's batch and resolves after the commit. A live class takes one round trip to the database. */
 export async function ingestSamples({ studioId, classId, samples }) {
-  const samplesJson = JSON.stringify(normalizeStudioSamples(samples));
-  const createValues = (state) => [classId, studioId, state, samplesJson, new Date().toISOString()];
+  const validSamples = normalizeStudioSamples(samples);
+  const createValues = (state, batch) => [
+    classId,
+    studioId,
+    state,
+    JSON.stringify(batch),
+    new Date().toISOString(),
+  ];
+  const createLateValues = async (state, transaction) =>
+    createValues(state, await dropMergedSamples(classId, validSamples, transaction));
 
-  const [row] = await runLiveStatement(INSERT_STUDIO_SAMPLES, createValues('live'));
+  const [row] = await runLiveStatement(INSERT_STUDIO_SAMPLES, createValues('live', validSamples));
   const { storedCount } =
-    row ?? (await writeUnderClassLock({ id: classId, studioId }, INSERT_STUDIO_SAMPLES, createValues));
+    row ?? (await writeUnderClassLock({ id: classId, studioId }, INSERT_STUDIO_SAMPLES, createLateValues));
   return { storedCount, skippedCount: samples.length - storedCount };
 }

@@ -7,7 +7,7 @@ export function getLateWriteCutoff() {
   return subHours(new Date(), LATE_WRITE_HOURS);
 }
 
-/** Whether the class has finished, and recently enough to accept samples and corrections. */
+/** Whether the class has finished, and recently enough to accept samples. Published totals have no time limit. */
 export function isAcceptingLateWrites(classSession) {
   return classSession.state === 'finished' && classSession.finishedAt > getLateWriteCutoff();
 }

@@ -17,14 +17,15 @@ function assertAcceptingSamples(classSession) {
  * for the exclusive lock of the class that matches `where`, runs the insert `statement`, and brings the results of a
  * finished class up to date.
  *
- * @param createValues Returns the statement's parameters for the class's state.
+ * @param createValues `(state, transaction)`, resolving to the statement's parameters for the class's state.
  * @returns The statement's first row, which must have a `storedCount`.
  */
 export function writeUnderClassLock(where, statement, createValues) {
   return runInTransaction(async (transaction) => {
     const classSession = await lockClassSession(where, transaction);
     assertAcceptingSamples(classSession);
-    const [row] = await selectRows(statement.text, createValues(classSession.state), { transaction });
+    const values = await createValues(classSession.state, transaction);
+    const [row] = await selectRows(statement.text, values, { transaction });
     if (classSession.state === 'finished' && row.storedCount > 0) {
       await computeResults(classSession, transaction);
     }
