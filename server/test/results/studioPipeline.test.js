@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { selectRows } from '../../src/database/connection.js';
 import { enqueueJob } from '../../src/database/jobQueue.js';
+import { PublishedTotals } from '../../src/models/index.js';
 import { setClock } from '../support/clock.js';
 import { createTestBooking, createTestClass } from '../support/factories.js';
 import { runDueJobs } from '../support/jobs.js';
@@ -155,3 +156,19 @@ it("deletes a no-show's samples after 7 days", async () => {
   await runTaskAt('deleteExpiredSamples', '2030-06-10T18:01Z');
   expect(await listRows()).toHaveLength(0);
 });
+
+it.each([
+  ['booked', 0],
+  ['checkedIn', 1],
+])(
+  'after 7 days, a member who was %s at the finish has %i published totals',
+  async (status, expectedCount) => {
+    await booking.update({ status });
+    await finishClass();
+    await rider.publishResults(classSession.id, [{ memberId: rider.member.id, energy: 400 }]).expect(200);
+
+    await runTaskAt('deleteExpiredSamples', '2030-06-10T18:01Z');
+
+    expect(await PublishedTotals.count({ where: { classId: classSession.id } })).toBe(expectedCount);
+  },
+);
