@@ -1,19 +1,14 @@
 import { subDays, subHours, subMinutes } from 'date-fns';
 import { Booking, ClassSession } from '../../src/models/index.js';
+import { listUsableBikeNumbers } from '../../src/services/booking/bikes.js';
 import { createRandom, pickRandomItems } from '../random.js';
 import { SIMULATED_RIDERS } from './people.js';
 import { seedResults } from './seedResults.js';
 
-function listUsableBikes({ bikeCount, unavailableBikeNumbers = [] }) {
-  return Array.from({ length: bikeCount }, (_, index) => index + 1).filter(
-    (bikeNumber) => !unavailableBikeNumbers.includes(bikeNumber),
-  );
-}
-
 /** Returns booking rows in order of arrival: the spots, then the waitlist. */
 function buildBookings(attributes, members, getRandomNumber) {
   const bikeNumbers = pickRandomItems(
-    listUsableBikes(attributes.bikeLayout),
+    listUsableBikeNumbers(attributes),
     attributes.capacity,
     getRandomNumber,
   );

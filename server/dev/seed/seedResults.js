@@ -1,9 +1,9 @@
 import { selectRows } from '../../src/database/connection.js';
 import { SessionResult } from '../../src/models/index.js';
-import { getCalendarDate } from '../../src/services/results/calendarDates.js';
 import { computeResults } from '../../src/services/results/computeResults.js';
 import { EMPTY_SERIES } from '../../src/services/results/rideSeries.js';
 import { computeRideTotals } from '../../src/services/results/rideTotals.js';
+import { getCalendarDate } from '../../src/utils/calendarDates.js';
 import { rankByEnergy } from '../../src/utils/ranking.js';
 import { createRandom } from '../random.js';
 import { createClassScript } from '../simulator/classScript.js';

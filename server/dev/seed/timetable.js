@@ -1,5 +1,6 @@
 import { addDays, format, getISODay, parseISO } from 'date-fns';
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { fromZonedTime } from 'date-fns-tz';
+import { addCalendarDays, getCalendarDate } from '../../src/utils/calendarDates.js';
 import { createRandom, deriveUuid } from '../random.js';
 import { getInstructorId, INSTRUCTOR_NAMES } from './studios.js';
 
@@ -65,10 +66,11 @@ const BOOKING_WINDOW_DAYS = 10;
 
 /** Returns the studio's classes on the day that is `dayOffset` days from today. */
 export function listTimetableClasses(studio, dayOffset) {
-  const day = addDays(parseISO(formatInTimeZone(new Date(), studio.timezone, 'yyyy-MM-dd')), dayOffset);
+  const date = addCalendarDays(getCalendarDate(new Date(), studio.timezone), dayOffset);
+  const day = parseISO(date);
   const weekday = getISODay(day);
   return (weekday <= 5 ? WEEKDAY_SLOTS : WEEKEND_SLOTS).map(({ time, instructorName, demand, fields }) => {
-    const localTime = `${format(day, 'yyyy-MM-dd')}T${time}`;
+    const localTime = `${date}T${time}`;
     const startAt = fromZonedTime(localTime, studio.timezone);
     const demandVariation = (createRandom(localTime)() - 0.5) * 0.16;
     return {

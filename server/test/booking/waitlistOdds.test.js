@@ -71,6 +71,14 @@ it('counts a class that started with a free spot as a success', async () => {
   expect(odds.promotedCount).toBe(4);
 });
 
+it("does not count an erased rider's spot as free", async () => {
+  const odds = await getOddsOfPositionTwo(
+    repeatClass(4, { promotedCount: 0, bookedCount: 29, hasFrozenRanks: true }),
+  );
+
+  expect(odds.promotedCount).toBe(0);
+});
+
 it.each([
   ['was at another time', { time: '19:30' }],
   ['was of another type', { classType: 'Recovery' }],

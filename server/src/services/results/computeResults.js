@@ -1,8 +1,8 @@
 import { RIDER_STATUSES } from '../../models/Booking.js';
 import { Booking, PublishedTotals, SessionResult, Studio } from '../../models/index.js';
+import { getCalendarDate } from '../../utils/calendarDates.js';
 import { getEffectiveMaxHr } from '../../utils/heartRateZones.js';
 import { assignRanks } from './assignRanks.js';
-import { getCalendarDate } from './calendarDates.js';
 import { lockMembers } from './lockMembers.js';
 import { EMPTY_SERIES, findRideSeries, mergeSampleRows, saveRideSeries } from './rideSeries.js';
 import { computeRideTotals } from './rideTotals.js';

@@ -1,7 +1,7 @@
 import { selectRows } from '../../database/connection.js';
 import { Studio } from '../../models/index.js';
+import { addCalendarDays, getCalendarDate, getWeekStart } from '../../utils/calendarDates.js';
 import { roundEnergy } from '../../utils/ranking.js';
-import { addCalendarDays, getCalendarDate, getWeekStart } from './calendarDates.js';
 import { listPersonalBests } from './personalBests.js';
 
 const WEEK_COUNT = 52;

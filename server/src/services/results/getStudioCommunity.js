@@ -1,8 +1,8 @@
 import { addDays } from 'date-fns';
 import { Op } from 'sequelize';
 import { ClassSession, Instructor, SessionResult, Studio } from '../../models/index.js';
+import { getCalendarDate } from '../../utils/calendarDates.js';
 import { NotFoundError } from '../../utils/errors.js';
-import { getCalendarDate } from './calendarDates.js';
 import { getMonthlyLeaderboard } from './leaderboards.js';
 
 const UPCOMING_DAY_COUNT = 7;
