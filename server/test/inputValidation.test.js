@@ -24,6 +24,12 @@ describe('request validation', () => {
     expect(response.body.fieldErrors).toEqual({ weightKg: 'weightKg must be >= 30' });
   });
 
+  it('names an unknown field that is called like an inherited property', async () => {
+    const response = await client.put('/me').send('{"toString": 1}').type('json').expect(400);
+
+    expect(response.body.reason).toContain('toString');
+  });
+
   it('checks a length after trimming', async () => {
     const response = await client.put('/me').send({ displayName: ' a ' }).expect(400);
 

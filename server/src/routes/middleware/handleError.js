@@ -11,7 +11,8 @@ const CODES_BY_STATUS = {
 };
 
 function convertValidationError({ errors }) {
-  const fieldErrors = {};
+  // A client chooses the names, which may be those of inherited properties, such as "constructor".
+  const fieldErrors = Object.create(null);
   for (const { path, message } of errors.slice(0, MAX_FIELD_ERROR_COUNT)) {
     // The path is like "/body/samples/0/t" or "/query/from".
     const fieldName = path.split('/').slice(2).join('.') || 'body';
