@@ -1,8 +1,8 @@
 import { findLiveRides, mergeRideTuples, rankRiders } from '../services/samples/liveRides.js';
 import { findRoster } from '../services/samples/roster.js';
+import { createBatcher } from '../utils/createBatcher.js';
 import { createInitialMessages, prepareUpdateMessages } from './classMessages.js';
 import { CLOSE_REASONS } from './closeReasons.js';
-import { createBatcher } from './createBatcher.js';
 
 const MAX_SOCKETS_PER_MEMBER = 5;
 

@@ -1,7 +1,7 @@
 import { findRiderSessions } from '../services/samples/riderSessions.js';
 import { UUID_PATTERN } from '../utils/contract.js';
+import { createBatchQueue } from '../utils/createBatchQueue.js';
 import { CLOSE_REASONS } from './closeReasons.js';
-import { createBatcher } from './createBatcher.js';
 
 export const AUTH_SUBPROTOCOL = 'bearer';
 
@@ -26,20 +26,18 @@ function getOutcome({ sessionId, memberId, isCheckedIn }, classId) {
  * `{ closeReason }`. Concurrent requests share a query, so that a mass reconnect leaves the live pool to ingest.
  */
 export function createRiderAuthenticator(logger) {
-  const batcher = createBatcher(async (attempts) => {
+  const enqueueAttempt = createBatchQueue(async (queueKey, attempts) => {
     try {
       const sessions = await findRiderSessions(attempts);
-      attempts.forEach(({ resolve, classId }, index) => resolve(getOutcome(sessions[index], classId)));
+      return attempts.map(({ classId }, index) => getOutcome(sessions[index], classId));
     } catch (error) {
       // Reporting this as an invalid token would sign the members out.
       logger.error({ err: error }, 'Authenticating live sockets failed');
-      attempts.forEach(({ resolve }) => resolve({ closeReason: CLOSE_REASONS.unavailable }));
+      return attempts.map(() => ({ closeReason: CLOSE_REASONS.unavailable }));
     }
   });
 
   return function authenticateRider(request) {
-    return new Promise((resolve) =>
-      batcher.add({ token: getToken(request), classId: getClassId(request), resolve }),
-    );
+    return enqueueAttempt('riders', { token: getToken(request), classId: getClassId(request) });
   };
 }

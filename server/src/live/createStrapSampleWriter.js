@@ -1,7 +1,7 @@
 import { storeLateStrapSamples, storeLiveStrapSamples } from '../services/samples/strapSamples.js';
+import { createBatcher } from '../utils/createBatcher.js';
 import { ConflictError } from '../utils/errors.js';
 import { CLOSE_REASONS } from './closeReasons.js';
-import { createBatcher } from './createBatcher.js';
 
 const BATCH_DELAY_MS = 100;
 

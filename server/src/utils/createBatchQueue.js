@@ -1,33 +1,30 @@
+import { createBatcher } from './createBatcher.js';
+
 /**
- * Returns `enqueue(key, item)`. One batch per key runs at a time; the items that arrive meanwhile form the next one.
+ * Returns `enqueue(key, item)`, which resolves to the item's outcome. Each key has a batcher of its own.
  *
  * @param processBatch `(key, items)`, resolving to one outcome per item. An Error outcome rejects only its own item.
  */
 export function createBatchQueue(processBatch) {
-  const pendingEntriesByKey = new Map();
+  const batchersByKey = new Map();
 
-  async function drainQueue(key, pendingEntries) {
-    while (pendingEntries.length > 0) {
-      const entries = pendingEntries.splice(0);
-      const items = entries.map(({ item }) => item);
-      const outcomes = await processBatch(key, items).catch((error) => items.map(() => error));
-      entries.forEach(({ resolve, reject }, index) => {
-        if (outcomes[index] instanceof Error) reject(outcomes[index]);
-        else resolve(outcomes[index]);
-      });
-    }
-    pendingEntriesByKey.delete(key);
+  async function settleEntries(key, entries) {
+    const items = entries.map(({ item }) => item);
+    const outcomes = await processBatch(key, items).catch((error) => items.map(() => error));
+    entries.forEach(({ resolve, reject }, index) => {
+      if (outcomes[index] instanceof Error) reject(outcomes[index]);
+      else resolve(outcomes[index]);
+    });
   }
 
   return function enqueue(key, item) {
-    return new Promise((resolve, reject) => {
-      const entry = { item, resolve, reject };
-      if (pendingEntriesByKey.has(key)) {
-        pendingEntriesByKey.get(key).push(entry);
-      } else {
-        pendingEntriesByKey.set(key, [entry]);
-        drainQueue(key, pendingEntriesByKey.get(key));
-      }
-    });
+    if (!batchersByKey.has(key)) {
+      const onIdle = () => batchersByKey.delete(key);
+      batchersByKey.set(
+        key,
+        createBatcher((entries) => settleEntries(key, entries), { onIdle }),
+      );
+    }
+    return new Promise((resolve, reject) => batchersByKey.get(key).add({ item, resolve, reject }));
   };
 }

@@ -1,5 +1,5 @@
 import { publishClassChanged, publishSessionsEnded } from '../../database/events.js';
-import { removeJobsByRecordIds } from '../../database/removeJobs.js';
+import { removeJobsByRecordIds } from '../../database/jobQueue.js';
 import { OPEN_STATUSES, SPOT_STATUSES } from '../../models/Booking.js';
 import {
   Booking,

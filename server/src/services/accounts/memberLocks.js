@@ -1,11 +1,7 @@
 import { runInTransaction } from '../../database/connection.js';
-import { Booking, ClassSession, Member } from '../../models/index.js';
+import { Booking, ClassSession } from '../../models/index.js';
+import { findLockedMember } from '../lockMembers.js';
 import { InvalidTokenError } from './authentication.js';
-
-// FOR UPDATE, unlike FOR NO KEY UPDATE, also waits for transactions that insert a row referring to the member.
-export function findLockedMember(memberId, transaction) {
-  return Member.findByPk(memberId, { lock: transaction.LOCK.UPDATE, transaction });
-}
 
 /** Runs `callback(member, transaction)` for the signed-in member, read afresh under the row's exclusive lock. */
 export function runWithMemberLock(memberId, callback) {

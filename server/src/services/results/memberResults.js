@@ -1,8 +1,8 @@
 import { runInTransaction } from '../../database/connection.js';
 import { Milestone, SessionResult } from '../../models/index.js';
 import { NotFoundError } from '../../utils/errors.js';
+import { lockMembers } from '../lockMembers.js';
 import { findPage, readPages } from '../pagination.js';
-import { lockMembers } from './lockMembers.js';
 import { findReferenceRide } from './personalBests.js';
 import { computeBestEfforts, computeEnergyCurve } from './rideCurves.js';
 import { combineReadings, findRideSeries } from './rideSeries.js';

@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
  * Collects items and passes them to `processBatch`, which must not reject. One batch runs at a time, `delayMs` after
  * its first item or the previous batch, so that any number of items costs a bounded number of queries.
  */
-export function createBatcher(processBatch, { delayMs = 0 } = {}) {
+export function createBatcher(processBatch, { delayMs = 0, onIdle } = {}) {
   let items = [];
   let loopPromise = null;
 
@@ -16,6 +16,7 @@ export function createBatcher(processBatch, { delayMs = 0 } = {}) {
       await processBatch(batch);
     }
     loopPromise = null;
+    onIdle?.();
   }
 
   return {
