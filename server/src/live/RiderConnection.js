@@ -1,6 +1,5 @@
 import { serializeHeartbeatMessage, serializeSampleAckMessage } from '../serializers/liveMessages.js';
 import { CLOSE_REASONS } from './closeReasons.js';
-import { encodeTextFrames } from './encodeTextFrames.js';
 import { parseClientMessage } from './messageSchemas.js';
 
 const HEARTBEAT_IDLE_MS = 3000;
@@ -12,6 +11,11 @@ const MAX_BUFFERED_BYTES = 256 * 1024;
 // The burst admits the samples that a stalled network, or Android with the screen off, delivers at once.
 const MAX_BURST_FRAME_COUNT = 60;
 const MAX_FRAMES_PER_SECOND = 5;
+const TEXT_FRAME = { binary: false };
+
+export function encodeMessage(message) {
+  return Buffer.from(JSON.stringify(message));
+}
 
 /** One rider's socket, with its limits and timeouts. */
 export class RiderConnection {
@@ -50,26 +54,29 @@ export class RiderConnection {
   }
 
   /**
-   * Sends the JSON texts `messages` and the pending acknowledgements in one write. `ws` would write two chunks per
-   * message, and it queues nothing of its own while compression is off, so the frames stay in order.
+   * Sends encoded `messages`, the pending acknowledgements and a due ping in one system call. Those calls are most
+   * of a live class's CPU time.
    */
   send(messages) {
     if (!this.isOpen) return;
     if (this.#webSocket.bufferedAmount > MAX_BUFFERED_BYTES) return this.#webSocket.terminate();
 
     const now = performance.now();
-    this.#tcpSocket.write(encodeTextFrames([...messages, ...this.#pendingAcks]));
+    this.#tcpSocket.cork();
+    for (const message of messages) this.#webSocket.send(message, TEXT_FRAME);
+    for (const message of this.#pendingAcks) this.#webSocket.send(message, TEXT_FRAME);
     if (this.#pingSentAt === null && now - this.#lastReceivedAt >= PING_IDLE_MS) {
       this.#webSocket.ping();
       this.#pingSentAt = now;
     }
+    this.#tcpSocket.uncork();
     this.#pendingAcks.length = 0;
     this.#lastSentAt = now;
   }
 
   /** Queues the acknowledgement for the next write. */
   acknowledgeSample(recordedAt) {
-    this.#pendingAcks.push(JSON.stringify(serializeSampleAckMessage(recordedAt)));
+    this.#pendingAcks.push(encodeMessage(serializeSampleAckMessage(recordedAt)));
   }
 
   /** Must be called at least once per second. */
@@ -77,7 +84,7 @@ export class RiderConnection {
     const idleMs = now - this.#lastSentAt;
     if (this.#pingSentAt !== null && now - this.#pingSentAt >= PONG_TIMEOUT_MS) this.#webSocket.terminate();
     else if (this.#pendingAcks.length > 0 && idleMs >= ACK_IDLE_MS) this.send([]);
-    else if (idleMs >= HEARTBEAT_IDLE_MS) this.send([JSON.stringify(serializeHeartbeatMessage())]);
+    else if (idleMs >= HEARTBEAT_IDLE_MS) this.send([encodeMessage(serializeHeartbeatMessage())]);
   }
 
   /** @param reason One of CLOSE_REASONS. */

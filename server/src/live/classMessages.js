@@ -7,6 +7,7 @@ import {
 } from '../serializers/liveMessages.js';
 import { serializeLeaderboardEntry } from '../serializers/privacy.js';
 import { hasCurrentReadings } from '../services/samples/liveRides.js';
+import { encodeMessage } from './RiderConnection.js';
 
 // A snapshot is `{ classId, roster, rides, rankedRiders }`: what a class's sockets were last told.
 
@@ -22,24 +23,24 @@ function encodeLeaderboard(snapshot, viewerId, publicUrl) {
   const entryTexts = snapshot.rankedRiders.map((rider, index) =>
     rider.member.id === viewerId ? formatEntry(rider, viewerId) : sharedTexts[index],
   );
-  return `{"type":"leaderboard","entries":[${entryTexts.join(',')}]}`;
+  return Buffer.from(`{"type":"leaderboard","entries":[${entryTexts.join(',')}]}`);
 }
 
 function hasLeaderboardChanged(previous, current, publicUrl) {
   // Under one roster, riders only join the ranking, and rankUpdate carries everything else.
   if (previous.roster === current.roster) return previous.rankedRiders.length !== current.rankedRiders.length;
-  return encodeLeaderboard(previous, null, publicUrl) !== encodeLeaderboard(current, null, publicUrl);
+  return !encodeLeaderboard(previous, null, publicUrl).equals(encodeLeaderboard(current, null, publicUrl));
 }
 
 /** Returns the encoded messages for a socket that has just connected. */
 export function createInitialMessages(snapshot, memberId, publicUrl) {
   const messages = [
-    JSON.stringify(serializeClassStateMessage(snapshot.roster)),
+    encodeMessage(serializeClassStateMessage(snapshot.roster)),
     encodeLeaderboard(snapshot, memberId, publicUrl),
   ];
   const ride = snapshot.rides.get(memberId);
   if (hasCurrentReadings(snapshot.roster, ride)) {
-    messages.push(JSON.stringify(serializeSampleMessage(snapshot.classId, ride)));
+    messages.push(encodeMessage(serializeSampleMessage(snapshot.classId, ride)));
   }
   return messages;
 }
@@ -51,8 +52,8 @@ export function createInitialMessages(snapshot, memberId, publicUrl) {
 export function prepareUpdateMessages(previous, current, publicUrl) {
   const { classId, roster, rides, rankedRiders } = current;
   const classState =
-    roster.state !== previous.roster.state && JSON.stringify(serializeClassStateMessage(roster));
-  const rankUpdate = rides !== previous.rides && JSON.stringify(serializeRankUpdateMessage(rankedRiders));
+    roster.state !== previous.roster.state && encodeMessage(serializeClassStateMessage(roster));
+  const rankUpdate = rides !== previous.rides && encodeMessage(serializeRankUpdateMessage(rankedRiders));
   const isLeaderboardChanged = hasLeaderboardChanged(previous, current, publicUrl);
 
   return function createUpdateMessages(memberId) {
@@ -62,16 +63,14 @@ export function prepareUpdateMessages(previous, current, publicUrl) {
 
     const ride = rides.get(memberId);
     if (ride && ride.t > (previous.rides.get(memberId)?.t ?? -1)) {
-      messages.push(JSON.stringify(serializeSampleMessage(classId, ride)));
+      messages.push(encodeMessage(serializeSampleMessage(classId, ride)));
     }
     if (isLeaderboardChanged) messages.push(encodeLeaderboard(current, memberId, publicUrl));
     if (rankUpdate) messages.push(rankUpdate);
     const { privacy } = rider.member;
-    if (
-      roster !== previous.roster &&
-      !isDeepStrictEqual(privacy, previous.roster.riders.get(memberId)?.member.privacy)
-    ) {
-      messages.push(JSON.stringify(serializePrivacyAppliedMessage(privacy)));
+    const previousPrivacy = previous.roster.riders.get(memberId)?.member.privacy;
+    if (roster !== previous.roster && !isDeepStrictEqual(privacy, previousPrivacy)) {
+      messages.push(encodeMessage(serializePrivacyAppliedMessage(privacy)));
     }
     return messages;
   };

@@ -26,8 +26,6 @@ export async function startLiveServer(httpServer, { config, logger }) {
     noServer: true,
     path: '/live',
     maxPayload: MAX_MESSAGE_BYTES,
-    // RiderConnection writes its own frames.
-    perMessageDeflate: false,
     // RiderConnection answers only the pings that its rate limit admits.
     autoPong: false,
     closeTimeout: CLOSE_TIMEOUT_MS,

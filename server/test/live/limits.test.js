@@ -97,7 +97,7 @@ it('drops a client that stops reading instead of buffering for it', async () => 
     webSocketServer.close();
   });
   const connection = new RiderConnection({ webSocket, tcpSocket: request.socket, rider: {} });
-  const message = ' '.repeat(64 * 1024);
+  const message = Buffer.alloc(64 * 1024, ' ');
   client.pause();
 
   for (let count = 0; count < 1000; count += 1) connection.send([message]);
