@@ -16,16 +16,19 @@ async function launchApp({ storedMember, routes, hasNetwork = true } = {}) {
 
 const queryScheduleTab = () => screen.queryByRole('tab', { name: 'Schedule' });
 
-it('shows no tabs without a stored session', async () => {
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('opens on Sign-in without a stored session', async () => {
   await launchApp();
 
-  expect(queryScheduleTab()).toBeNull();
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
-it('shows no tabs to a member without a home studio', async () => {
+it('opens on Studio Picker for a member without a home studio', async () => {
   await launchApp({ storedMember: createMember({ homeStudio: null }) });
 
-  expect(queryScheduleTab()).toBeNull();
+  expect(screen.getByText('Find your studio')).toBeOnTheScreen();
 });
 
 it('opens on Schedule after a cold start offline', async () => {
@@ -42,7 +45,7 @@ it('opens the tabs when the refreshed member has joined a studio', async () => {
   expect(await screen.findByRole('tab', { name: 'Schedule' })).toBeSelected();
 });
 
-it('leaves the tabs when the server rejects the stored token', async () => {
+it('returns to Sign-in when the server rejects the stored token', async () => {
   const { services } = await launchApp({
     storedMember: createMember(),
     hasNetwork: false,
@@ -51,5 +54,5 @@ it('leaves the tabs when the server rejects the stored token', async () => {
 
   await act(async () => services.network.setOnline(true));
 
-  await waitFor(() => expect(queryScheduleTab()).toBeNull());
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });

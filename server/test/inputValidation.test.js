@@ -17,6 +17,14 @@ describe('every response', () => {
   });
 });
 
+describe('/health', () => {
+  it('answers a HEAD request', async () => {
+    const response = await client.head('/health');
+
+    expect(response.status).toBe(200);
+  });
+});
+
 describe('request validation', () => {
   it('names the field that breaks the contract', async () => {
     const response = await client.put('/me').send({ weightKg: 20 }).expect(400);

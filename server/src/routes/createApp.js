@@ -52,6 +52,8 @@ export function createAppWithRouters(dependencies, routers) {
   app.use('/me/photo', express.raw({ type: 'image/jpeg', limit: '5mb' }));
   app.use('/auth/reset', express.urlencoded({ limit: '10kb' }));
   app.use(express.json({ limit: '100kb' }), normalizeInput);
+  // Before the validator, which refuses the HEAD requests that load balancers send.
+  app.use(createHealthRouter());
   app.use(
     createValidator({
       apiSpec: CONTRACT_PATH,
@@ -68,7 +70,6 @@ export function createAppWithRouters(dependencies, routers) {
 
 export function createApp(dependencies) {
   return createAppWithRouters(dependencies, [
-    createHealthRouter(),
     createLiveRouters(dependencies),
     createBookingRouters(dependencies),
     createResultRouters(dependencies),
