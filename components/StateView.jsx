@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING, TONES } from '../constants/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { LAYOUT, RADIUS, SPACING, TONES } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -31,17 +31,17 @@ const SIDE_BARS = [
   { height: 14, opacity: 0.14 },
 ];
 
-function StateIllustration({ icon, tone }) {
+function StateIllustration({ icon, tone, isCompact }) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   const bars = SIDE_BARS.map((bar) => (
     <View key={bar.height} style={[styles.bar, bar, { backgroundColor: colors[foreground] }]} />
   ));
   return (
-    <View aria-hidden style={styles.illustration}>
+    <View aria-hidden style={[styles.illustration, !isCompact && styles.illustrationSpacing]}>
       {[...bars].reverse()}
-      <View style={[styles.disc, { backgroundColor: colors[background] }]}>
-        <Icon name={icon} size={36} color={foreground} />
+      <View style={[styles.disc, isCompact && styles.compactDisc, { backgroundColor: colors[background] }]}>
+        <Icon name={icon} size={isCompact ? 26 : 36} color={foreground} />
       </View>
       {bars}
     </View>
@@ -62,9 +62,11 @@ export function StateView({
 }) {
   const defaults = KIND_DEFAULTS[kind];
   const messageText = message ?? defaults.message;
+  // On a short screen the action must stay above the tab bar.
+  const isCompact = useWindowDimensions().height < LAYOUT.compactWindowHeight;
   return (
-    <View style={[styles.container, style]}>
-      <StateIllustration icon={icon ?? defaults.icon} tone={tone ?? defaults.tone} />
+    <View style={[styles.container, isCompact && styles.compactContainer, style]}>
+      <StateIllustration icon={icon ?? defaults.icon} tone={tone ?? defaults.tone} isCompact={isCompact} />
       <AppText role="heading" variant="subtitle" align="center" style={styles.text}>
         {title ?? defaults.title}
       </AppText>
@@ -95,7 +97,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xl,
   },
-  illustration: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: SPACING.md },
+  compactContainer: { paddingVertical: SPACING.sm },
+  illustration: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  illustrationSpacing: { marginBottom: SPACING.md },
+  compactDisc: { width: 56, height: 56 },
   disc: {
     width: 80,
     height: 80,

@@ -10,6 +10,7 @@ export const LAYOUT = {
   controlHeight: 52,
   bannerHeight: 44,
   tabBarHeight: 60,
+  compactWindowHeight: 740,
 };
 
 export const FONT_FAMILIES = {

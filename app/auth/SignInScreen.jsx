@@ -9,18 +9,16 @@ import { FormBody } from '../../components/profile/FormBody';
 import { SubmitError } from '../../components/profile/SubmitError';
 import { Screen } from '../../components/Screen';
 import { CURRENT_PASSWORD_INPUT_PROPS, EMAIL_INPUT_PROPS } from '../../constants/inputProps';
-import { SPACING } from '../../constants/theme';
+import { LAYOUT, SPACING } from '../../constants/theme';
 import { useAuthentication } from '../../hooks/useAuthentication';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useServerForm } from '../../hooks/useServerForm';
-
-const COMPACT_WINDOW_HEIGHT = 740;
 
 /** Shrinks on a short phone and hides for the keyboard, so that the form fits without scrolling. */
 function Artwork() {
   const { height } = useWindowDimensions();
   if (useIsKeyboardVisible()) return null;
-  if (height < COMPACT_WINDOW_HEIGHT) return <BrandMark height={104} style={styles.compactArtwork} />;
+  if (height < LAYOUT.compactWindowHeight) return <BrandMark height={104} style={styles.compactArtwork} />;
   return <BrandMark height={180} style={styles.artwork} />;
 }
 

@@ -54,7 +54,7 @@ async function createBusyDay({ studio, member, createMember, createClass }) {
     });
   const fullRoom = { room: 'Studio 2', durationMin: 30, capacity: 18, bookedCount: 18 };
 
-  await addClass('Rhythm Ride', jonas, -60, { bookedCount: 27 });
+  await addClass('Rhythm Ride', jonas, -15, { bookedCount: 27 });
   const climb = await addClass('Power Climb', maya, 30);
   const sprint = await addClass('Sprint Intervals', ade, 150, fullRoom);
   await addClass('Endurance', maya, 60, { durationMin: 60, bookedCount: 11 });
