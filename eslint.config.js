@@ -5,7 +5,7 @@ const globals = require('globals');
 // A directory imports only from the directories after it.
 const LAYERS = ['app', 'components', 'hooks', 'context', 'stores', 'live', 'api', 'utils', 'constants'];
 const TEST_FILES = ['**/*.test.{js,jsx}', 'test/**'];
-const NODE_FILES = ['*.config.js', 'dev/*.config.js', 'scripts/**', 'e2e/**'];
+const NODE_FILES = ['*.config.js', 'dev/*.config.js', 'dev/start.js', 'scripts/**', 'e2e/**'];
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: layer,
