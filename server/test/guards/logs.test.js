@@ -1,6 +1,6 @@
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { selectRows } from '../../src/database/connection.js';
 import { createLogger } from '../../src/logger.js';
-import { Member } from '../../src/models/index.js';
 import { buildRegistration, createTestImage } from '../support/accountFactories.js';
 import { createTestMember, createTestStudio } from '../support/factories.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -13,8 +13,6 @@ const server = setUpTestServer({ logger: createLogger('debug', { write: (line) =
 beforeEach(() => {
   logText = '';
 });
-
-afterEach(() => vi.restoreAllMocks());
 
 /** A request is logged after its response, so this waits for the entry of one more request. */
 async function findLoggedValues(values) {
@@ -78,10 +76,13 @@ describe('the log', () => {
 
   it("has a database error's message but neither its parameters nor the failing row", async () => {
     const member = await createTestMember();
-    const databaseError = await member.update({ weightKg: WEIGHT_KG, maxHr: 999 }).catch((error) => error);
-    vi.spyOn(Member, 'findByPk').mockRejectedValueOnce(databaseError);
+    await selectRows("ALTER TABLE members ADD CHECK (display_name <> 'Refused')");
 
-    await server.createClient(member).put('/me').send({}).expect(500);
+    await server
+      .createClient(member)
+      .put('/me')
+      .send({ weightKg: WEIGHT_KG, displayName: 'Refused' })
+      .expect(500);
 
     expect(await findLoggedValues(['violates check constraint', WEIGHT_KG, member.email])).toEqual([
       'violates check constraint',
