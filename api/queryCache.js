@@ -77,9 +77,12 @@ export function createQueryCache({ keyValueStorage, appVersion }) {
     key: createStorageKey('queryCache'),
     serialize: serializeCache,
   });
+  // Restoring adds the queries one by one. Saving meanwhile would replace the stored copy with a part of itself.
+  let isRestoring = false;
+  const persistClient = (client) => (isRestoring ? undefined : persister.persistClient(client));
   const persistOptions = {
     queryClient,
-    persister,
+    persister: { ...persister, persistClient },
     buster: appVersion,
     maxAge: MAX_CACHE_AGE_MS,
     dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
@@ -87,7 +90,10 @@ export function createQueryCache({ keyValueStorage, appVersion }) {
 
   return {
     queryClient,
-    restore: () => persistQueryClientRestore(persistOptions),
+    restore() {
+      isRestoring = true;
+      return persistQueryClientRestore(persistOptions).finally(() => (isRestoring = false));
+    },
     /** Saves every later change, and returns the function that stops saving. */
     startPersisting: () => persistQueryClientSubscribe(persistOptions),
     async clear() {
