@@ -58,7 +58,10 @@ export const test = base.extend({
         if (message.type() === 'error' && !NETWORK_MESSAGE_PATTERN.test(message.text()))
           errorMessages.push(message.text());
       });
-      await page.goto(process.env.E2E_APP_URL, { timeout: 120_000 });
+      // The next-class card moves the schedule down when the bookings arrive, which would cancel a tap in progress.
+      const bookingsResponse =
+        member?.homeStudioId && page.waitForResponse('**/me/bookings', { timeout: 60_000 });
+      await Promise.all([page.goto(process.env.E2E_APP_URL, { timeout: 120_000 }), bookingsResponse]);
       // A reload while CanvasKit is still loading would log an error.
       await page.waitForFunction(() => globalThis.pedalumeServices?.splashScreen.isHidden, null, {
         timeout: 60_000,
