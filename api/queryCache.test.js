@@ -69,3 +69,14 @@ it('does not write a pending save after it is cleared', async () => {
 
   expect(await restartCache()).toEqual({});
 });
+
+it('keeps every query when the app exits just after restoring them', async () => {
+  const cache = startCache();
+  await fetchAndSave(cache, 'classes', () => ['Climb']);
+  await fetchAndSave(cache, 'bookings', () => []);
+
+  await startCache().restore();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(Object.keys(await restartCache()).sort()).toEqual(['bookings', 'classes']);
+});
