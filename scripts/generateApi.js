@@ -22,6 +22,8 @@ async function generateSchemaSource() {
         pluginOas({ generators: [] }),
         pluginZod({
           version: '4',
+          // Metro resolves the default, 'zod/v4', to the CommonJS build, which would be a second copy of zod.
+          importPath: 'zod',
           dateType: 'stringOffset',
           output: { path: path.basename(OUTPUT_PATH), barrelType: false, banner: BANNER },
           // The app parses with component schemas, so per-operation schemas would only grow the bundle.
