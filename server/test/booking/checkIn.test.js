@@ -1,3 +1,4 @@
+import { addMinutes } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 import { Booking } from '../../src/models/index.js';
 import { createScenario } from '../support/bookingScenario.js';
@@ -126,5 +127,58 @@ describe("the studio's check-in", () => {
     const otherScenario = await createScenario(server);
 
     expect((await otherScenario.checkInAtStudio(member)).status).toBe(404);
+  });
+});
+
+describe('a check-in made 5 minutes before a class that is then postponed', () => {
+  async function createPostponedClass(delayMinutes) {
+    const scenario = await createBookedClass({ studio: { hasNumberedBikes: true } });
+    scenario.setClockFromStart(-5);
+    await scenario.member.checkIn().expect(200);
+    const startAt = addMinutes(scenario.classSession.startAt, delayMinutes);
+    await scenario.changeClass({ startAt }).expect(200);
+    return scenario;
+  }
+
+  it('holds when check-in is open for the new time', async () => {
+    const { member } = await createPostponedClass(25);
+
+    expect((await member.getBooking()).status).toBe('checkedIn');
+  });
+
+  it('is revoked when check-in is not open for the new time, and the bike is kept', async () => {
+    const { member } = await createPostponedClass(26);
+
+    expect(await member.getBooking()).toMatchObject({ status: 'booked', checkedInAt: null, bikeNumber: 1 });
+  });
+
+  it('is requested again from the members who had checked in only', async () => {
+    const { member, addBookedMembers, changeClass, classSession } = await createPostponedClass(1);
+    const [bookedMember] = await addBookedMembers(1);
+
+    await changeClass({ startAt: addMinutes(classSession.startAt, 120) });
+
+    expect(await member.getInbox()).toContainEqual(
+      expect.objectContaining({ body: expect.stringContaining('check in again') }),
+    );
+    expect(await bookedMember.getInbox()).toMatchObject([
+      { body: expect.not.stringContaining('check in again') },
+    ]);
+  });
+
+  it('gives no result to a member who does not come back', async () => {
+    const { member, setClockFromStart, setState } = await createPostponedClass(120);
+    setClockFromStart(165);
+
+    await setState('finished');
+
+    expect(await member.getClass()).toMatchObject({ booking: { status: 'noShow' }, resultId: null });
+  });
+
+  it('can be made again once check-in opens', async () => {
+    const { member, setClockFromStart } = await createPostponedClass(120);
+    setClockFromStart(90);
+
+    expect((await member.checkIn()).body).toMatchObject({ status: 'checkedIn', bikeNumber: 1 });
   });
 });

@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns';
 import { publishClassChanged } from '../../database/events.js';
 import { RIDER_STATUSES } from '../../models/Booking.js';
-import { Member } from '../../models/index.js';
+import { Booking, Member } from '../../models/index.js';
 import { ConflictError } from '../../utils/errors.js';
 import { computeResults } from '../results/computeResults.js';
 import { findLowestFreeBikeNumber } from './bikes.js';
@@ -59,4 +59,17 @@ export function checkInAtStudio({ studioId, bookingId }) {
     }
     await booking.reload({ include: { model: Member, as: 'member' }, transaction });
   });
+}
+
+/**
+ * Call after startAt changed. While check-in is not open for the new time, checked-in members return to `booked` and
+ * keep their bikes, since they may not come back. Returns the ids of those bookings.
+ */
+export async function revokeEarlyCheckIns(classSession, transaction) {
+  if (new Date() >= classSession.checkInOpensAt) return [];
+  const [, bookings] = await Booking.update(
+    { status: 'booked', checkedInAt: null, entryId: null },
+    { where: { classId: classSession.id, status: 'checkedIn' }, returning: true, transaction },
+  );
+  return bookings.map(({ id }) => id);
 }

@@ -4,6 +4,7 @@ import { OPEN_STATUSES } from '../../models/Booking.js';
 import { Booking, ClassSession, Instructor } from '../../models/index.js';
 import { ConflictError, InvalidInputError, NotFoundError } from '../../utils/errors.js';
 import { listUsableBikeNumbers, vacateUnusableBikes } from '../booking/bikes.js';
+import { revokeEarlyCheckIns } from '../booking/checkIn.js';
 import { advanceWaitlist } from '../booking/waitlist.js';
 import { lockClassSession } from '../lockClassSession.js';
 import { createClassChangedMessage } from '../notifications/messages.js';
@@ -41,7 +42,10 @@ function assertChangeAllowed({ state }, changedFields) {
   }
 }
 
-async function announceChange({ classSession, previousStartAt, newInstructor }, transaction) {
+async function announceChange(
+  { classSession, previousStartAt, newInstructor, revokedBookingIds },
+  transaction,
+) {
   const bookings = await Booking.findAll({
     where: { classId: classSession.id, status: OPEN_STATUSES },
     transaction,
@@ -49,7 +53,13 @@ async function announceChange({ classSession, previousStartAt, newInstructor }, 
   await notifyMembers(
     classSession,
     bookings,
-    (context) => createClassChangedMessage({ ...context, previousStartAt, newInstructor }),
+    (context) =>
+      createClassChangedMessage({
+        ...context,
+        previousStartAt,
+        newInstructor,
+        isCheckInRevoked: revokedBookingIds.includes(context.booking.id),
+      }),
     transaction,
   );
 }
@@ -64,11 +74,12 @@ async function updateClass({ classSession, attributes, instructor }, transaction
   const previousStartAt = changedFields.includes('startAt') ? storedStartAt : null;
   const newInstructor = changedFields.includes('instructorId') ? instructor : null;
   if (previousStartAt) await rescheduleReminders(classSession, transaction);
+  const revokedBookingIds = previousStartAt ? await revokeEarlyCheckIns(classSession, transaction) : [];
   // A correction to a class that is under way or over concerns no member's plans.
   const affectsPlans =
     classSession.state === 'scheduled' && (classSession.isUpcoming || new Date() < storedStartAt);
   if (affectsPlans && (previousStartAt || newInstructor)) {
-    await announceChange({ classSession, previousStartAt, newInstructor }, transaction);
+    await announceChange({ classSession, previousStartAt, newInstructor, revokedBookingIds }, transaction);
   }
   await vacateUnusableBikes(classSession, transaction);
   await advanceWaitlist(classSession, transaction);

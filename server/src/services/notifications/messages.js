@@ -46,7 +46,13 @@ export function createClassCancelledMessage(context) {
 }
 
 /** `previousStartAt` is null when the time did not change, and `newInstructor` when the instructor did not. */
-export function createClassChangedMessage({ classSession, timezone, previousStartAt, newInstructor }) {
+export function createClassChangedMessage({
+  classSession,
+  timezone,
+  previousStartAt,
+  newInstructor,
+  isCheckInRevoked,
+}) {
   if (!previousStartAt) {
     return {
       kind: 'classChanged',
@@ -57,10 +63,11 @@ export function createClassChangedMessage({ classSession, timezone, previousStar
   const previousStart = formatStart(previousStartAt, timezone);
   const newStart = formatStart(classSession.startAt, timezone);
   const instructorSentence = newInstructor ? ` ${newInstructor.name} is now teaching it.` : '';
+  const checkInSentence = isCheckInRevoked ? ' Please check in again before it starts.' : '';
   return {
     kind: 'classChanged',
     title: 'Class moved',
-    body: `${classSession.name} moved from ${previousStart} to ${newStart}.${instructorSentence}`,
+    body: `${classSession.name} moved from ${previousStart} to ${newStart}.${instructorSentence}${checkInSentence}`,
   };
 }
 
