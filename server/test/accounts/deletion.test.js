@@ -168,9 +168,9 @@ describe('erasure', () => {
     expect((await classSession.reload()).bookedCount).toBe(1);
   });
 
-  it("removes the member from a past class's bookedCount", async () => {
-    const classSession = await createFinishedClass({ studio });
-    await createTestBooking({ classSession, member, status: 'noShow' });
+  it('frees the spot in an overdue class, which the studio can still postpone', async () => {
+    const classSession = await createTestClass({ studio, startAt: subMinutes(new Date(), 5) });
+    await createTestBooking({ classSession, member, status: 'booked' });
 
     await eraseMember();
 

@@ -1,6 +1,6 @@
 import { fromZonedTime } from 'date-fns-tz';
 import { beforeEach, expect, it } from 'vitest';
-import { Booking } from '../../src/models/index.js';
+import { Booking, ClassSession } from '../../src/models/index.js';
 import { createScenario } from '../support/bookingScenario.js';
 import { setClock } from '../support/clock.js';
 import { createTestClass } from '../support/factories.js';
@@ -71,12 +71,18 @@ it('counts a class that started with a free spot as a success', async () => {
   expect(odds.promotedCount).toBe(4);
 });
 
-it("does not count an erased rider's spot as free", async () => {
-  const odds = await getOddsOfPositionTwo(
-    repeatClass(4, { promotedCount: 0, bookedCount: 29, hasFrozenRanks: true }),
+it.each(['attended', 'noShow'])("does not count an erased %s member's spot as free", async (status) => {
+  const { studio, studioClient, addMember, addBookedMembers } = await createSlot(
+    repeatClass(4, { promotedCount: 0 }),
   );
+  const { member: erasedMember } = await addMember({ deletionRequestedAt: new Date() });
+  const classSession = await ClassSession.findOne({ where: { studioId: studio.id, state: 'finished' } });
+  await Booking.create({ classId: classSession.id, memberId: erasedMember.id, status, entryId: 1 });
+  const [, waitlistedMember] = await addBookedMembers(2);
 
-  expect(odds.promotedCount).toBe(0);
+  await studioClient.delete(`/studio/members/${erasedMember.id}`).expect(204);
+
+  expect((await waitlistedMember.getClass()).waitlistOdds.promotedCount).toBe(0);
 });
 
 it.each([

@@ -37,7 +37,11 @@ async function detachFromStartedClasses(memberId, transaction) {
   const getClassIds = (statuses) =>
     bookings.filter(({ status }) => statuses.includes(status)).map(({ classId }) => classId);
 
-  await ClassSession.decrement('bookedCount', { where: { id: getClassIds(SPOT_STATUSES) }, transaction });
+  // A class that went live keeps its count, from which the waitlist odds tell whether it started with a free spot.
+  await ClassSession.decrement('bookedCount', {
+    where: { id: getClassIds(SPOT_STATUSES), state: 'scheduled' },
+    transaction,
+  });
   await ClassSession.update(
     { hasFrozenRanks: true },
     { where: { id: getClassIds(['attended']) }, transaction },

@@ -18,13 +18,11 @@ function listEarlierStartTimes(startAt, timezone) {
 /**
  * Returns `{ position, promotedCount, classCount }`, or null with too little history. A class is comparable when it
  * was held in the same weekly slot with the same classType and its waitlist reached `position`. That position got in
- * when a member who joined at or behind it was promoted, or when the class started with a free spot. Erasing a rider
- * lowers bookedCount and freezes the ranks, so such a class's count no longer shows a free spot.
+ * when a member who joined at or behind it was promoted, or when the class started with a free spot.
  */
 export async function getWaitlistOdds(classSession, timezone, position) {
   const outcomes = await selectRows(
-    `SELECT bool_or(bookings.promoted_at IS NOT NULL)
-       OR (classes.booked_count < classes.capacity AND NOT classes.has_frozen_ranks) AS "isPromoted"
+    `SELECT bool_or(bookings.promoted_at IS NOT NULL) OR classes.booked_count < classes.capacity AS "isPromoted"
      FROM class_sessions AS classes
      JOIN bookings ON bookings.class_id = classes.id AND bookings.initial_waitlist_pos >= $position
      WHERE classes.studio_id = $studioId AND classes.start_at = ANY ($startTimes::timestamptz[])
