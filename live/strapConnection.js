@@ -39,6 +39,7 @@ export function createStrapConnection({
   const storage = createPairedSensorStorage(keyValueStorage, memberId);
   let state = INITIAL_STRAP_STATE;
   let isStopped = false;
+  let isForeground = true;
   let isPermitted = null;
   let radioState = 'unknown';
   let scanStatus = null;
@@ -98,6 +99,7 @@ export function createStrapConnection({
     link = openStrapLink({
       bluetooth,
       deviceId,
+      getIsForeground: () => isForeground,
       onStatusChange: handleLinkStatus,
       onHeartRate: publishHeartRate,
       onBatteryLevel: (batteryLevel) => update({ batteryLevel }),
@@ -145,11 +147,13 @@ export function createStrapConnection({
     update();
   }
 
-  /** The member may be returning from the phone's settings, or have put the strap on. */
-  async function handleForegroundChange(isForeground) {
-    if (!isForeground || !isBluetoothNeeded()) return;
-    if (scanStatus === 'locationOff') scanStatus = 'scanning';
+  async function handleForegroundChange(nextIsForeground) {
+    isForeground = nextIsForeground;
+    // In the background a backoff timer may never fire, and in the foreground the member may have put the strap on.
     link?.reconnectNow();
+    if (!isForeground || !isBluetoothNeeded()) return;
+    // The member may be returning from the phone's settings.
+    if (scanStatus === 'locationOff') scanStatus = 'scanning';
     applyPermission(await bluetooth.hasPermission());
   }
 

@@ -5,17 +5,26 @@ export const STALE_TIMEOUT_MS = 5000;
 export const SILENCE_TIMEOUT_MS = 15_000;
 // From the start of one connection attempt to the start of the next.
 const RECONNECT_INTERVALS_MS = [1000, 2000, 4000, 8000, 15_000];
+const [MIN_RECONNECT_INTERVAL_MS] = RECONNECT_INTERVALS_MS;
 const MAX_BATTERY_LEVEL = 100;
 
 /**
  * Keeps one strap connected until `close` is called. The status is 'connected' only while packets
  * arrive, and 'signalLost' otherwise. No callback fires after `close`.
  */
-export function openStrapLink({ bluetooth, deviceId, onStatusChange, onHeartRate, onBatteryLevel }) {
+export function openStrapLink({
+  bluetooth,
+  deviceId,
+  getIsForeground,
+  onStatusChange,
+  onHeartRate,
+  onBatteryLevel,
+}) {
   let status = 'connecting';
   let isClosed = false;
   let failureCount = 0;
   let attemptStartedAtMs = null;
+  let isAutoConnecting = false;
   let subscriptions = [];
   let staleTimer = null;
   let silenceTimer = null;
@@ -57,25 +66,36 @@ export function openStrapLink({ bluetooth, deviceId, onStatusChange, onHeartRate
   function handleFailure() {
     releaseConnection();
     setStatus('signalLost');
-    if (isClosed) return;
-
-    const intervalMs = RECONNECT_INTERVALS_MS[failureCount] ?? RECONNECT_INTERVALS_MS.at(-1);
-    const delayMs = attemptStartedAtMs + intervalMs - Date.now();
-    failureCount += 1;
-    // A locked phone delivers Bluetooth events but may run no timer, so an attempt that is due starts without one.
-    if (delayMs > 0) reconnectTimer = setTimeout(connect, delayMs);
-    else connect();
+    if (!isClosed) scheduleReconnection();
   }
 
-  async function connect() {
+  /**
+   * In the background the phone delivers Bluetooth events but may run no timer. So an attempt that is due starts
+   * without one, and an `autoConnect` request replaces the backoff delay.
+   */
+  function scheduleReconnection() {
+    const intervalMs = RECONNECT_INTERVALS_MS[failureCount] ?? RECONNECT_INTERVALS_MS.at(-1);
+    const elapsedMs = Date.now() - attemptStartedAtMs;
+    // Repeating a request that the system rejects immediately would be a busy loop.
+    const isAutoConnectRejected = isAutoConnecting && elapsedMs < MIN_RECONNECT_INTERVAL_MS;
+    failureCount += 1;
+
+    if (elapsedMs >= intervalMs) connect();
+    else if (!getIsForeground() && !isAutoConnectRejected) connect({ autoConnect: true });
+    else reconnectTimer = setTimeout(() => connect(), intervalMs - elapsedMs);
+  }
+
+  async function connect({ autoConnect = false } = {}) {
     reconnectTimer = null;
     attemptStartedAtMs = Date.now();
+    isAutoConnecting = autoConnect;
     try {
-      await bluetooth.connect(deviceId);
+      await bluetooth.connect(deviceId, { autoConnect });
     } catch {
       if (!isClosed) handleFailure();
       return;
     }
+    isAutoConnecting = false;
     if (isClosed) {
       bluetooth.disconnect(deviceId);
       return;
@@ -97,11 +117,16 @@ export function openStrapLink({ bluetooth, deviceId, onStatusChange, onHeartRate
 
   return {
     deviceId,
-    /** Ends a pending backoff delay; does nothing while connected or connecting. */
+    /** Replaces a backoff delay or an `autoConnect` request with a direct attempt, and otherwise does nothing. */
     reconnectNow() {
-      if (reconnectTimer === null) return;
-      clearTimeout(reconnectTimer);
-      connect();
+      if (reconnectTimer !== null) {
+        clearTimeout(reconnectTimer);
+        connect();
+      } else if (isAutoConnecting) {
+        // The cancelled request rejects, and `handleFailure` starts the next attempt.
+        failureCount = 0;
+        bluetooth.disconnect(deviceId);
+      }
     },
     close() {
       isClosed = true;

@@ -1,4 +1,4 @@
-import { advanceTime, createStrapFixture, SECOND_STRAP } from '../test/createStrapFixture';
+import { advanceTime, createStrapFixture, FIRST_STRAP, SECOND_STRAP } from '../test/createStrapFixture';
 import { SILENCE_TIMEOUT_MS, STALE_TIMEOUT_MS } from './strapLink';
 
 let fixture;
@@ -132,5 +132,69 @@ describe('reconnection', () => {
     await advanceTime(60_000);
 
     expect(fixture.strap.getState().pairedSensor.lastSeen).toBe(lossTime);
+  });
+});
+
+describe('reconnection in the background', () => {
+  async function loseSignalInBackground() {
+    fixture.appLifecycle.setForeground(false);
+    fixture.bluetooth.loseSignal();
+    await advanceTime(60_000);
+  }
+
+  it('depends on no timer', async () => {
+    await loseSignalInBackground();
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  it('resumes the heart rate after 30 minutes out of range', async () => {
+    await loseSignalInBackground();
+    await advanceTime(30 * 60_000);
+
+    fixture.bluetooth.restoreSignal();
+    await advanceTime(1000);
+
+    expect(fixture.heartRates).toEqual([150, null, 150]);
+  });
+
+  it('replaces a backoff timer that was started in the foreground', async () => {
+    fixture.bluetooth.loseSignal();
+    await advanceTime(20_000);
+
+    fixture.appLifecycle.setForeground(false);
+    await advanceTime(1000);
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  it('does not repeat an autoConnect request that is rejected immediately', async () => {
+    const connect = jest.spyOn(fixture.bluetooth, 'connect').mockRejectedValue(new Error('GATT error'));
+    fixture.appLifecycle.setForeground(false);
+
+    fixture.bluetooth.loseSignal();
+    await advanceTime(0);
+
+    expect(connect.mock.calls.map(([, options]) => options.autoConnect)).toEqual([false, true]);
+  });
+
+  it('changes to a direct attempt in the foreground', async () => {
+    await loseSignalInBackground();
+    const connect = jest.spyOn(fixture.bluetooth, 'connect');
+
+    fixture.appLifecycle.setForeground(true);
+    await advanceTime(0);
+
+    expect(connect.mock.calls).toEqual([[FIRST_STRAP.deviceId, { autoConnect: false }]]);
+  });
+
+  it('ends when the strap is forgotten', async () => {
+    await loseSignalInBackground();
+
+    await fixture.strap.forget();
+    fixture.bluetooth.restoreSignal();
+    await advanceTime(2000);
+
+    expect(fixture.bluetooth.connectedDeviceId).toBeNull();
   });
 });

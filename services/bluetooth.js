@@ -72,13 +72,18 @@ export function createBluetooth() {
       return () => ignoreRejection(getManager().stopDeviceScan());
     },
 
-    async connect(deviceId) {
-      await getManager().connectToDevice(deviceId, { timeout: CONNECTION_TIMEOUT_MS });
+    /**
+     * With `autoConnect` there is no timeout: the system keeps the request, at low power, until the device is in
+     * range. Android needs the option for that and connects more slowly with it; iOS ignores it.
+     */
+    async connect(deviceId, { autoConnect = false } = {}) {
+      const options = autoConnect ? { autoConnect } : { timeout: CONNECTION_TIMEOUT_MS };
+      await getManager().connectToDevice(deviceId, options);
       // Discovered services do not outlive a connection.
       await getManager().discoverAllServicesAndCharacteristicsForDevice(deviceId);
     },
 
-    /** Also cancels a pending `connect`. Never rejects. */
+    /** Also cancels a pending `connect`, which then rejects. Never rejects itself. */
     disconnect: (deviceId) => ignoreRejection(getManager().cancelDeviceConnection(deviceId)),
 
     subscribeToDisconnection(deviceId, listener) {

@@ -100,6 +100,20 @@ describe('startScan', () => {
   });
 });
 
+describe('connect', () => {
+  it('times out after 10 s by default', async () => {
+    await createBluetooth().connect('A');
+
+    expect(manager.connectToDevice).toHaveBeenCalledWith('A', { timeout: 10_000 });
+  });
+
+  it('has no timeout with autoConnect', async () => {
+    await createBluetooth().connect('A', { autoConnect: true });
+
+    expect(manager.connectToDevice).toHaveBeenCalledWith('A', { autoConnect: true });
+  });
+});
+
 it('discovers services on every connection', async () => {
   const bluetooth = createBluetooth();
 

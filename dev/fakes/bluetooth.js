@@ -32,6 +32,16 @@ export function createFakeBluetooth() {
   let isSilent = false;
   let fixedBpm = null;
   let batteryLevel = 82;
+  let autoConnectRequest = null;
+
+  const isReachable = (deviceId) =>
+    radioState === 'poweredOn' && straps.some((strap) => strap.deviceId === deviceId);
+
+  function waitUntilReachable(deviceId) {
+    return new Promise((resolve, reject) => {
+      autoConnectRequest = { deviceId, resolve, reject };
+    });
+  }
 
   function dropConnection() {
     const deviceId = bluetooth.connectedDeviceId;
@@ -42,6 +52,7 @@ export function createFakeBluetooth() {
   function setStraps(nextStraps) {
     straps = nextStraps;
     if (!straps.some((strap) => strap.deviceId === bluetooth.connectedDeviceId)) dropConnection();
+    if (autoConnectRequest && isReachable(autoConnectRequest.deviceId)) autoConnectRequest.resolve();
   }
 
   const bluetooth = {
@@ -68,13 +79,14 @@ export function createFakeBluetooth() {
         bluetooth.isScanning = false;
       };
     },
-    async connect(deviceId) {
-      await waitForRadio();
-      const isReachable = radioState === 'poweredOn' && straps.some((strap) => strap.deviceId === deviceId);
-      if (!isReachable) throw createBluetoothError('failed');
+    async connect(deviceId, { autoConnect = false } = {}) {
+      await (autoConnect && !isReachable(deviceId) ? waitUntilReachable(deviceId) : waitForRadio());
+      if (!isReachable(deviceId)) throw createBluetoothError('failed');
       bluetooth.connectedDeviceId = deviceId;
     },
     async disconnect(deviceId) {
+      if (autoConnectRequest?.deviceId === deviceId)
+        autoConnectRequest.reject(createBluetoothError('failed'));
       if (bluetooth.connectedDeviceId === deviceId) dropConnection();
     },
     subscribeToDisconnection(deviceId, listener) {
