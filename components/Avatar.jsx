@@ -41,6 +41,7 @@ export function Avatar({ name = '', photoUrl, size = 36, isIncognito = false, to
       <AppText
         weight="bold"
         allowFontScaling={false}
+        testID="fixedSizeText"
         numberOfLines={1}
         style={{ color: foreground, fontSize: size * 0.36, lineHeight: size * 0.56 }}
       >

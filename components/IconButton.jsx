@@ -42,7 +42,13 @@ export function IconButton({
       </View>
       {badgeCount > 0 ? (
         <View style={styles.badge}>
-          <AppText variant="micro" weight="bold" color="onAccent" allowFontScaling={false}>
+          <AppText
+            variant="micro"
+            weight="bold"
+            color="onAccent"
+            allowFontScaling={false}
+            testID="fixedSizeText"
+          >
             {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
           </AppText>
         </View>

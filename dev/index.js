@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { createFakeServices } from './fakes/createFakeServices';
 import { getApiUrl } from './getApiUrl';
+import { applyFontScale } from './preview/applyFontScale';
 import { PreviewSafeAreaProvider } from './preview/PreviewSafeAreaProvider';
 
 const services = createFakeServices({ apiUrl: getApiUrl() });
@@ -17,6 +18,7 @@ function registerApp(appProps) {
 }
 
 if (Platform.OS === 'web') {
+  applyFontScale(globalThis.pedalumeFontScale ?? 1);
   globalThis.CanvasKitInit({ locateFile: (fileName) => `/canvaskit/${fileName}` }).then((canvasKit) => {
     globalThis.CanvasKit = canvasKit;
     registerApp({ SafeAreaProvider: PreviewSafeAreaProvider });

@@ -41,7 +41,7 @@ export default defineConfig({
       name: 'screenshots',
       testMatch: 'screenshots/*.spec.js',
       timeout: 240_000,
-      use: { isSeeded: true, deviceScaleFactor: 2 },
+      use: { isSeeded: true, deviceScaleFactor: 2, isMobile: true },
     },
   ],
 });

@@ -47,6 +47,7 @@ function SplitBars({ splits }) {
             weight="regular"
             color="textSecondary"
             allowFontScaling={false}
+            testID="fixedSizeText"
           >
             {label}
           </AppText>

@@ -1,7 +1,9 @@
 import { mkdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
+import { FONT_SCALE, shrinkTextToFit } from './fontScale.js';
 
-const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
+const SUBDIRECTORY = FONT_SCALE === 1 ? '' : `/font-scale-${FONT_SCALE}`;
+const OUTPUT_DIRECTORY = fileURLToPath(new URL(`../../screenshots${SUBDIRECTORY}`, import.meta.url));
 const LAYOUT_DELAY_MS = 250;
 const SETTLE_DELAY_MS = 600;
 
@@ -40,6 +42,7 @@ export async function captureScreen(page, name) {
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(SETTLE_DELAY_MS);
+    await shrinkTextToFit(page);
     const png = await page.screenshot({
       path: `${OUTPUT_DIRECTORY}/variants/${name}-${colorScheme}-${width}.png`,
     });

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { createMemberClient, createStudioClient } from '../../server/dev/apiClients.js';
 import { createTestStudio } from '../../server/test/support/factories.js';
+import { FONT_SCALE } from './fontScale.js';
 import { startBackend } from './startBackend.js';
 
 export { expect };
@@ -8,8 +9,9 @@ export { expect };
 // The browser itself logs these for an error status or while it is offline.
 const NETWORK_MESSAGE_PATTERN = /^Failed to load resource|^WebSocket connection to|^WebSocket is already in/;
 
-function prepareWindow({ apiUrl, storedValues }) {
+function prepareWindow({ apiUrl, fontScale, storedValues }) {
   globalThis.pedalumeApiUrl = apiUrl;
+  globalThis.pedalumeFontScale = fontScale;
   // A reload is a cold start, so it must find only what the app stored.
   if (sessionStorage.getItem('isPrepared')) return;
   sessionStorage.setItem('isPrepared', 'true');
@@ -51,17 +53,18 @@ export const test = base.extend({
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
       const storedValues = member ? await getSignedInValues(backend.apiUrl, member) : {};
-      await context.addInitScript(prepareWindow, { apiUrl: backend.apiUrl, storedValues });
+      await context.addInitScript(prepareWindow, {
+        apiUrl: backend.apiUrl,
+        fontScale: FONT_SCALE,
+        storedValues,
+      });
       const page = await context.newPage();
       page.on('pageerror', (error) => errorMessages.push(error.stack));
       page.on('console', (message) => {
         if (message.type() === 'error' && !NETWORK_MESSAGE_PATTERN.test(message.text()))
           errorMessages.push(message.text());
       });
-      // The next-class card moves the schedule down when the bookings arrive, which would cancel a tap in progress.
-      const bookingsResponse =
-        member?.homeStudioId && page.waitForResponse('**/me/bookings', { timeout: 60_000 });
-      await Promise.all([page.goto(process.env.E2E_APP_URL, { timeout: 120_000 }), bookingsResponse]);
+      await page.goto(process.env.E2E_APP_URL, { timeout: 120_000 });
       // A reload while CanvasKit is still loading would log an error.
       await page.waitForFunction(() => globalThis.pedalumeServices?.splashScreen.isHidden, null, {
         timeout: 60_000,
