@@ -54,7 +54,8 @@ export function SessionDetailScreen({ navigation, route }) {
   const detail = detailQuery.data;
   const isCelebrating = celebrate && detail?.milestones.length > 0;
 
-  if (!result) {
+  // The celebration goes above the totals, so the cached totals wait for the detail that decides on it.
+  if (!result || (celebrate && detailQuery.isPending)) {
     return (
       <Screen title="Your ride" eyebrow="" isOffline={isOffline} onBack={navigation.goBack}>
         <PendingContent query={detailQuery} heights={[100, 64, 64, 280]} label="your ride" />
@@ -84,7 +85,10 @@ export function SessionDetailScreen({ navigation, route }) {
             onRetry={detailQuery.refetch}
           />
         )}
-        <ZoneCard result={result} member={member} onNavigate={navigation.navigate} />
+        {/* The power card's height depends on its data, so the card below waits for it. */}
+        {detailQuery.isPending ? null : (
+          <ZoneCard result={result} member={member} onNavigate={navigation.navigate} />
+        )}
         {detail ? <DetailSections detail={detail} navigation={navigation} /> : null}
       </Screen>
       {isCelebrating ? <CelebrationOverlay /> : null}

@@ -15,6 +15,7 @@ import { ScheduleHeader } from '../../components/schedule/ScheduleHeader';
 import { TimezoneNote } from '../../components/schedule/TimezoneNote';
 import { useBookingFlow } from '../../components/schedule/useBookingFlow';
 import { Screen, useScrollProps } from '../../components/Screen';
+import { SkeletonList } from '../../components/Skeleton';
 import { LAYOUT } from '../../constants/theme';
 import { useBookedClasses } from '../../hooks/useBookedClasses';
 import { useInbox } from '../../hooks/useInbox';
@@ -28,7 +29,9 @@ import { useStudioTime } from '../../hooks/useStudioTime';
 import { countFilters, EMPTY_FILTERS, filterClasses } from '../../utils/schedule';
 
 const CLOCK_INTERVAL_MS = 10_000;
-const PLACEHOLDER_HEIGHTS = Array(5).fill(CLASS_ROW_HEIGHT);
+const DAY_HEADER_HEIGHT = 108;
+const LIST_PLACEHOLDER_HEIGHTS = Array(5).fill(CLASS_ROW_HEIGHT);
+const SCREEN_PLACEHOLDER_HEIGHTS = [DAY_HEADER_HEIGHT, ...LIST_PLACEHOLDER_HEIGHTS];
 
 function StudioSchedule({ navigation }) {
   const now = useServerTime(CLOCK_INTERVAL_MS);
@@ -37,7 +40,7 @@ function StudioSchedule({ navigation }) {
   const todayKey = studioTime.getDayKey(now);
   const [dayKey, setDayKey] = useSelectedDay(todayKey);
   const schedule = useSchedule(dayKey, todayKey);
-  const { bookedClasses, refetch: refetchBookings } = useBookedClasses(now);
+  const { bookedClasses, isSettled: areBookingsSettled, refetch: refetchBookings } = useBookedClasses(now);
   const inbox = useInbox();
   const { requestBooking, isBookingPending, overlapSheetProps } = useBookingFlow();
   const [filters, setFilters] = useState(EMPTY_FILTERS);
@@ -57,15 +60,8 @@ function StudioSchedule({ navigation }) {
     checkInSheet.open();
   }
 
-  const header = (
+  const dayHeader = (
     <>
-      <ScheduleHeader
-        bookedClasses={bookedClasses}
-        filterCount={countFilters(filters)}
-        unreadCount={inbox.data?.unreadCount}
-        onOpenFilters={filterSheet.open}
-        onOpenInbox={() => navigation.navigate('Inbox')}
-      />
       {bookedClasses.length > 0 ? (
         <NextClassCard
           bookedClasses={bookedClasses}
@@ -89,6 +85,24 @@ function StudioSchedule({ navigation }) {
     </>
   );
 
+  // The next-class card moves everything below it, so nothing there is shown before the bookings have settled.
+  const header = (
+    <>
+      <ScheduleHeader
+        bookedClasses={bookedClasses}
+        filterCount={countFilters(filters)}
+        unreadCount={inbox.data?.unreadCount}
+        onOpenFilters={filterSheet.open}
+        onOpenInbox={() => navigation.navigate('Inbox')}
+      />
+      {areBookingsSettled ? (
+        dayHeader
+      ) : (
+        <SkeletonList heights={SCREEN_PLACEHOLDER_HEIGHTS} label="Loading schedule" />
+      )}
+    </>
+  );
+
   const emptyState = schedule.dayClasses ? (
     <EmptyDay
       dayKey={dayKey}
@@ -99,17 +113,17 @@ function StudioSchedule({ navigation }) {
       onSelectDay={setDayKey}
     />
   ) : (
-    <PendingContent query={schedule} heights={PLACEHOLDER_HEIGHTS} label="classes" />
+    <PendingContent query={schedule} heights={LIST_PLACEHOLDER_HEIGHTS} label="classes" />
   );
 
   return (
     <Screen scroll={false}>
       <FlatList
         {...scrollProps}
-        data={visibleClasses}
+        data={areBookingsSettled ? visibleClasses : []}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
-        ListEmptyComponent={emptyState}
+        ListEmptyComponent={areBookingsSettled ? emptyState : null}
         renderItem={({ item }) => (
           <ClassRow
             classSession={item}

@@ -39,6 +39,7 @@ function scrollDayStrip(pageIndex) {
 // The strip renders its days once the native list reports its size and its scroll to today's page.
 async function layOutDayStrip() {
   const layout = { width: DAY_STRIP_WIDTH, height: 78 };
+  await screen.findByTestId('dayStrip');
   await fireEventAsync(getDayStripList(), 'layout', { nativeEvent: { layout } });
   await scrollDayStrip(TODAY_PAGE_INDEX);
 }
@@ -94,14 +95,30 @@ it('exposes only the seven visible days to a screen reader', async () => {
   expect(await screen.findAllByRole('radio')).toHaveLength(7);
 });
 
-it('selects the first day of the page that a swipe reaches', async () => {
-  await renderSchedule([createClass({ startsInMinutes: 7 * DAY_MINUTES })]);
-  await layOutDayStrip();
+describe('dragging the strip', () => {
+  async function dragDayStrip(...pageOffsets) {
+    await layOutDayStrip();
+    await screen.findAllByText('Tue');
+    await fireEventAsync(getDayStripList(), 'scrollBeginDrag');
+    for (const pageOffset of pageOffsets) await scrollDayStrip(TODAY_PAGE_INDEX + pageOffset);
+  }
 
-  await fireEventAsync(getDayStripList(), 'scrollBeginDrag');
-  await scrollDayStrip(TODAY_PAGE_INDEX + 1);
+  it('keeps the selected day when the strip springs back', async () => {
+    await renderSchedule([]);
 
-  expect(await screen.findByText('Power Climb')).toBeOnTheScreen();
+    await dragDayStrip(0.6, 0);
+
+    expect(screen.getByLabelText(/, today$/, { includeHiddenElements: true })).toBeChecked();
+  });
+
+  it('reaches a day of the next page', async () => {
+    await renderSchedule([createClass({ startsInMinutes: 9 * DAY_MINUTES })]);
+    await dragDayStrip(1);
+
+    await fireEventAsync.press(screen.getByLabelText('Thursday 21 January', { includeHiddenElements: true }));
+
+    expect(await screen.findByText('Power Climb')).toBeOnTheScreen();
+  });
 });
 
 it('pages to later weeks', async () => {
@@ -143,6 +160,42 @@ it('offers a retry when the classes fail to load', async () => {
   await pressText('Try again');
 
   expect(await screen.findByText('Power Climb')).toBeOnTheScreen();
+});
+
+describe('while the first bookings request is pending', () => {
+  async function renderWithPendingBookings() {
+    let sendBookings;
+    const bookings = new Promise((resolve) => (sendBookings = resolve));
+    await renderSchedule([createClass()], { routes: { 'GET /me/bookings': () => bookings } });
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    return sendBookings;
+  }
+
+  it('withholds the classes, which the next-class card would move', async () => {
+    await renderWithPendingBookings();
+
+    expect(screen.getByLabelText('Loading schedule')).toBeOnTheScreen();
+    expect(screen.queryByText('Power Climb')).toBeNull();
+  });
+
+  it('shows the classes once the request fails', async () => {
+    const sendBookings = await renderWithPendingBookings();
+
+    sendBookings(createErrorResponse(400));
+
+    expect(await screen.findByText('Power Climb')).toBeOnTheScreen();
+  });
+});
+
+it('links to the list of bookings when the next-class card leaves one out', async () => {
+  const { navigation } = await renderSchedule([
+    createClass({ booking: {} }),
+    createClass({ name: 'Tempo', startsInMinutes: DAY_MINUTES, booking: {} }),
+  ]);
+
+  await pressText('See all 2 bookings');
+
+  expect(navigation.getCurrentRoute().name).toBe('UpcomingBookings');
 });
 
 describe('booking from the list', () => {

@@ -1,7 +1,7 @@
 import { getDay, parseISO } from 'date-fns';
-import { memo, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
-import { CalendarProvider, WeekCalendar } from 'react-native-calendars';
+import { CalendarContext, WeekCalendar } from 'react-native-calendars';
 
 import { LAYOUT, MAX_FONT_SCALE, RADIUS, SPACING } from '../../constants/theme';
 import { useDependencies } from '../../context/DependenciesContext';
@@ -79,7 +79,7 @@ function createMarkings({ dayKey, todayKey, bookedClasses, studioTime }) {
   return markings;
 }
 
-/** Seven days from the studio's today, paged by swiping. `onSelectDay` must keep its identity. */
+/** Seven days from the studio's today. A swipe pages and only a tap selects. `onSelectDay` must keep its identity. */
 export const DayStrip = memo(function DayStrip({ dayKey, todayKey, bookedClasses, onSelectDay }) {
   const styles = useStyles();
   const studioTime = useStudioTime();
@@ -90,33 +90,36 @@ export const DayStrip = memo(function DayStrip({ dayKey, todayKey, bookedClasses
     () => createMarkings({ dayKey, todayKey, bookedClasses, studioTime }),
     [dayKey, todayKey, bookedClasses, studioTime],
   );
+  // WeekCalendar reports only the first page change of a drag, even one that springs back, so those reports are
+  // ignored. CalendarProvider would adopt them as its date, so the strip supplies the context itself.
+  const calendarContext = useMemo(() => ({ date: dayKey, setDate: () => {} }), [dayKey]);
+  const selectDate = useCallback(({ dateString }) => onSelectDay(dateString), [onSelectDay]);
 
   return (
-    // WeekCalendar reads `firstDay` and its size only when it mounts.
-    <CalendarProvider
-      key={`${todayKey} ${stripWidth} ${stripHeight}`}
-      date={dayKey}
-      onDateChanged={onSelectDay}
-      style={styles.provider}
-    >
-      <WeekCalendar
-        testID="dayStrip"
-        firstDay={getDay(parseISO(todayKey))}
-        calendarWidth={stripWidth}
-        calendarHeight={stripHeight}
-        hideDayNames
-        allowShadow={false}
-        theme={CALENDAR_THEME}
-        markedDates={markings}
-        dayComponent={Day}
-        style={[styles.week, { height: stripHeight }]}
-      />
-    </CalendarProvider>
+    <CalendarContext value={calendarContext}>
+      <View style={styles.strip}>
+        <WeekCalendar
+          // WeekCalendar reads `firstDay` and its size only when it mounts.
+          key={`${todayKey} ${stripWidth} ${stripHeight}`}
+          testID="dayStrip"
+          firstDay={getDay(parseISO(todayKey))}
+          calendarWidth={stripWidth}
+          calendarHeight={stripHeight}
+          hideDayNames
+          allowShadow={false}
+          theme={CALENDAR_THEME}
+          markedDates={markings}
+          dayComponent={Day}
+          onDayPress={selectDate}
+          style={[styles.week, { height: stripHeight }]}
+        />
+      </View>
+    </CalendarContext>
   );
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  provider: { flex: 0, flexBasis: 'auto', marginTop: SPACING.xs },
+  strip: { marginTop: SPACING.xs },
   week: { marginTop: 0, marginBottom: 0, paddingLeft: 0, paddingRight: 0 },
   day: {
     flex: 1,

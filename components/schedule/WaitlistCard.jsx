@@ -85,8 +85,9 @@ export function WaitlistCard({ classSession, now }) {
           We book you as soon as it&apos;s your turn.
         </AppText>
       </View>
-      {waitlistOdds?.position === position ? <WaitlistOdds {...waitlistOdds} /> : null}
       {isOnWaitlist ? <WaitlistDeadline classSession={classSession} now={now} /> : null}
+      {/* The odds arrive after the rest, so they go last, where they move no control. */}
+      {waitlistOdds?.position === position ? <WaitlistOdds {...waitlistOdds} /> : null}
     </Card>
   );
 }
