@@ -3,9 +3,11 @@ import { LAYOUT, SPACING } from '../constants/theme';
 import { AppText } from './AppText';
 import { Chip } from './Chip';
 import { IconButton } from './IconButton';
+import { useToastClearance } from './Toast';
 
 /** The row above a pushed screen's title: the back button and trailing `actions`. */
 export function BackRow({ onBack, actions }) {
+  useToastClearance();
   return (
     <View style={styles.backRow}>
       <IconButton icon="chevron-back" label="Back" onPress={() => onBack()} />

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
@@ -9,6 +10,8 @@ import { Icon } from './Icon';
 
 const BASE_DURATION_MS = 3000;
 const DURATION_PER_CHARACTER_MS = 40;
+const HEADER_ACTIONS_WIDTH = 2 * LAYOUT.touchTarget + SPACING.xs;
+const TITLE_HEIGHT = 62;
 const TONE_ICONS = {
   success: 'checkmark-circle',
   accent: 'information-circle',
@@ -28,19 +31,33 @@ function Toast({ message, tone = 'success' }) {
       style={styles.toast}
     >
       <Icon name={TONE_ICONS[tone]} color={TONES[tone].foreground} />
-      <AppText weight="semibold" style={styles.message}>
+      <AppText variant="callout" weight="semibold" style={styles.message}>
         {message}
       </AppText>
     </Animated.View>
   );
 }
 
-/** Shows one toast at a time, at the top, where no tab bar, footer or keyboard can cover it. */
+/**
+ * Shows one toast at a time over the screen's title, where it hides no control and no tab bar, footer or keyboard
+ * covers it: below the back row if the screen has one, and otherwise beside the header's actions.
+ */
 export function ToastProvider({ children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState(null);
-  const toastApi = useMemo(() => ({ showToast: ({ message, tone }) => setToast({ message, tone }) }), []);
+  // A count, because the next screen can gain focus before the previous one loses it.
+  const [backRowCount, setBackRowCount] = useState(0);
+  const toastApi = useMemo(
+    () => ({
+      showToast: ({ message, tone }) => setToast({ message, tone }),
+      registerBackRow() {
+        setBackRowCount((count) => count + 1);
+        return () => setBackRowCount((count) => count - 1);
+      },
+    }),
+    [],
+  );
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -53,7 +70,14 @@ export function ToastProvider({ children }) {
   return (
     <ToastContext value={toastApi}>
       {children}
-      <View style={[styles.overlay, { top: insets.top + SPACING.sm }]}>
+      <View
+        testID="toastOverlay"
+        style={[
+          styles.overlay,
+          backRowCount > 0 ? styles.belowBackRow : styles.besideActions,
+          { top: insets.top },
+        ]}
+      >
         {toast ? <Toast {...toast} /> : null}
       </View>
     </ToastContext>
@@ -65,6 +89,11 @@ export function useToast() {
   return useContext(ToastContext);
 }
 
+/** Keeps toasts below the calling back row while its screen is focused. */
+export function useToastClearance() {
+  useFocusEffect(useContext(ToastContext).registerBackRow);
+}
+
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   overlay: {
     position: 'absolute',
@@ -72,14 +101,16 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     right: LAYOUT.screenPadding,
     pointerEvents: 'none',
   },
+  belowBackRow: { marginTop: LAYOUT.touchTarget + SPACING.xs },
+  besideActions: { marginTop: SPACING.xs, marginRight: HEADER_ACTIONS_WIDTH },
   toast: {
     ...shadows.floating,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: LAYOUT.controlHeight,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    gap: SPACING.sm,
+    minHeight: TITLE_HEIGHT,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.card,
     backgroundColor: colors.selected,
   },
