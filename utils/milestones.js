@@ -7,6 +7,16 @@ export const MILESTONE_ICONS = { classes: 'bicycle', energy: 'flash', pb: 'troph
 
 export const isUpcoming = (milestone) => milestone.progress !== undefined;
 
+/** Rounds to the nearest integer, as every other total is shown, but never up to the unreached `threshold`. */
+function roundProgress({ threshold, progress }) {
+  return Math.min(Math.round(progress), threshold - 1);
+}
+
+/** "87 of 100". */
+export function formatProgress(milestone) {
+  return `${formatNumber(roundProgress(milestone))} of ${formatNumber(milestone.threshold)}`;
+}
+
 /** "50 classes", "10,000 kJ in total" or "Climb best: 479 kJ". */
 export function getMilestoneTitle({ kind, threshold, classType }) {
   if (kind === 'pb') return `${classType} best: ${formatNumber(threshold)} kJ`;
@@ -24,14 +34,14 @@ export function getMilestoneTileTexts(milestone) {
     return { value: `${value} kJ`, caption: isUpcoming(milestone) ? `${percent}% there` : 'In total' };
   }
   if (isUpcoming(milestone))
-    return { value: getMilestoneTitle(milestone), caption: `${formatNumber(progress)} of ${value}` };
+    return { value: getMilestoneTitle(milestone), caption: formatProgress(milestone) };
   return threshold === 1 ? { value: '1st', caption: 'Class' } : { value, caption: 'Classes' };
 }
 
-/** "13 classes" or "1,250 kJ". Energy is rounded up, so that an unreached milestone never has zero left. */
-export function formatRemaining({ kind, threshold, progress }) {
-  const remaining = Math.ceil(threshold - progress);
-  return kind === 'classes' ? formatClassCount(remaining) : `${formatNumber(remaining)} kJ`;
+/** "13 classes" or "1,250 kJ". */
+export function formatRemaining(milestone) {
+  const remaining = milestone.threshold - roundProgress(milestone);
+  return milestone.kind === 'classes' ? formatClassCount(remaining) : `${formatNumber(remaining)} kJ`;
 }
 
 const isFirstOfItsKind = (milestone, index, milestones) =>

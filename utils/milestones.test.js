@@ -1,5 +1,7 @@
 import { createMilestone } from '../test/resultFactories';
+import { formatNumber } from './format';
 import {
+  formatProgress,
   formatRemaining,
   getMilestoneTileTexts,
   getMilestoneTitle,
@@ -29,11 +31,29 @@ it('features the latest milestone, the next ones by completion, then those not s
   ]);
 });
 
+describe.each([37_248.4, 37_248.5, 37_248.6])('a total of %d kJ', (progress) => {
+  const milestone = { kind: 'energy', threshold: 50_000, progress };
+
+  it('is rounded like any other total', () => {
+    expect(formatProgress(milestone)).toBe(`${formatNumber(progress)} of 50,000`);
+  });
+
+  it('adds up to the threshold with the remainder', () => {
+    const parseNumber = (text) => parseInt(text.replace(',', ''), 10);
+
+    expect(parseNumber(formatProgress(milestone)) + parseNumber(formatRemaining(milestone))).toBe(50_000);
+  });
+});
+
 describe('an energy milestone that is almost reached', () => {
   const milestone = { kind: 'energy', threshold: 10_000, progress: 9999.8 };
 
   it('has energy remaining', () => {
     expect(formatRemaining(milestone)).toBe('1 kJ');
+  });
+
+  it('is shown below its threshold', () => {
+    expect(formatProgress(milestone)).toBe('9,999 of 10,000');
   });
 
   it('is below 100%', () => {

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { formatNumber } from '../../utils/format';
-import { formatRemaining, getMilestoneTitle } from '../../utils/milestones';
+import { formatProgress, formatRemaining, getMilestoneTitle } from '../../utils/milestones';
 import { formatFullDate } from '../../utils/resultText';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -40,7 +39,7 @@ export function NextMilestoneCard({ milestone }) {
         <ProgressBar progress={milestone.progress / milestone.threshold} height={6} label={title} />
         <View style={styles.figures}>
           <AppText variant="footnote" color="textSecondary">
-            {formatNumber(Math.floor(milestone.progress))} of {formatNumber(milestone.threshold)}
+            {formatProgress(milestone)}
           </AppText>
           <AppText variant="footnote" weight="semibold" color="accent">
             {formatRemaining(milestone)} to go
