@@ -1,7 +1,8 @@
 import { memberSchema, studioListSchema } from './generated/schemas';
 
-export async function listStudios(apiClient) {
-  const { items } = await apiClient.get('/studios', { schema: studioListSchema });
+/** The server caps the list. With `query` it has only the studios whose name or city contains that text. */
+export async function listStudios(apiClient, query) {
+  const { items } = await apiClient.get('/studios', { schema: studioListSchema, searchParams: { q: query } });
   return items;
 }
 

@@ -55,6 +55,39 @@ describe('Studio Picker', () => {
     expect(api.getRequests('POST /me/studio')[0].body).toEqual({ joinCode: 'AB12CD', studioId: studio.id });
   });
 
+  describe('when the directory leaves a studio out', () => {
+    const listFirstPageOrMatches = ({ query: { q } }) => ({
+      items: q ? [studio].filter(({ name }) => name.toLowerCase().includes(q)) : [createStudio()],
+    });
+
+    it.each(['atelier', 'atelyer', 'etelier'])('finds it by "%s"', async (searchText) => {
+      await launchStudioPicker({ 'GET /studios': listFirstPageOrMatches });
+
+      await fillFields({ 'Search studios': searchText });
+
+      expect(await screen.findByText('Vélo Atelier')).toBeOnTheScreen();
+    });
+
+    it('reports no match only after the server has none', async () => {
+      await launchStudioPicker({ 'GET /studios': listFirstPageOrMatches });
+
+      await fillFields({ 'Search studios': 'zzzz' });
+
+      expect(screen.queryByText('No studios found')).toBeNull();
+      expect(await screen.findByText('No studios found')).toBeOnTheScreen();
+    });
+
+    it('offers a retry when the search fails', async () => {
+      await launchStudioPicker({
+        'GET /studios': ({ query }) => (query.q ? createErrorResponse(400) : { items: [createStudio()] }),
+      });
+
+      await fillFields({ 'Search studios': 'atelier' });
+
+      expect(await screen.findByText('Try again')).toBeOnTheScreen();
+    });
+  });
+
   it('signs out from the account menu', async () => {
     await launchStudioPicker();
     await pressButton('Account');
