@@ -39,7 +39,8 @@ CREATE INDEX session_results_studio_month ON session_results (studio_id, local_d
 
 -- Each array holds one element per second from t = 0, NULL where there is no reading.
 CREATE TABLE ride_series (
-  result_id uuid PRIMARY KEY REFERENCES session_results ON DELETE CASCADE,
+  -- Deferred, because a class's results are inserted together, after their series.
+  result_id uuid PRIMARY KEY REFERENCES session_results ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
   -- Not NULL for exactly the seconds that have a studio sample.
   energy double precision[] NOT NULL,
   power_w smallint[] NOT NULL,

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { RIDERS_PER_CHUNK } from '../../src/services/results/computeResults.js';
 import { findTestResult, insertStudioSamples, runComputeResults } from '../support/resultFactories.js';
 import { setUpFinishedClass } from './setUpFinishedClass.js';
 
@@ -26,6 +27,13 @@ it('shares a rank between riders who tie to 0.1 kJ', async () => {
   const riders = await createRiders([300, 200.01, 200.04, 100]);
 
   expect(await computeRanks(riders)).toEqual(['1 of 4', '2 of 4', '2 of 4', '4 of 4']);
+});
+
+it('ranks a class that exceeds one chunk of riders', async () => {
+  const riderCount = RIDERS_PER_CHUNK + 1;
+  const riders = await createRiders(Array.from({ length: riderCount }, (_, index) => 500 - index));
+
+  expect(await computeRanks(riders)).toEqual(riders.map((_, index) => `${index + 1} of ${riderCount}`));
 });
 
 it('gives a rider without bike data zero energy and no rank', async () => {

@@ -9,6 +9,9 @@ import { computeRideTotals } from './rideTotals.js';
 import { extractSampleRows, findMemberIdsWithSampleRows } from './sampleRows.js';
 import { updateMilestones } from './updateMilestones.js';
 
+/** Bounds the memory that the sample rows of a large class take at once. */
+export const RIDERS_PER_CHUNK = 50;
+
 async function lockRiders(classId, transaction) {
   const bookings = await Booking.findAll({ where: { classId, status: RIDER_STATUSES }, transaction });
   const memberIds = bookings.map(({ memberId }) => memberId);
@@ -47,19 +50,31 @@ async function selectStaleResults(results, { classId, correctedMemberIds }, tran
   return results.filter((result) => result.isNewRecord || changedMemberIds.has(result.memberId));
 }
 
-/** Folds the rider's sample rows into the ride's series, and saves the series and the totals that follow from it. */
-async function recomputeRide(result, { classSession, publishedTotals }, transaction) {
-  const storedSeries = result.isNewRecord ? EMPTY_SERIES : await findRideSeries(result.id, { transaction });
-  const sampleRows = await extractSampleRows(result.classId, result.memberId, transaction);
-  const series = mergeSampleRows(storedSeries, sampleRows);
-  const totals = computeRideTotals({
-    series,
-    publishedTotals,
-    plannedDurationMin: classSession.durationMin,
-    zoneMaxHr: result.zoneMaxHr,
-  });
-  await result.set(totals).save({ transaction });
-  await saveRideSeries(result.id, series, transaction);
+/** Folds the riders' sample rows into their series, saves those, and sets the totals that follow from them. */
+async function recomputeRides(results, classSession, transaction) {
+  const classId = classSession.id;
+  const memberIds = results.map(({ memberId }) => memberId);
+  const classTotals = await PublishedTotals.findAll({ where: { classId, memberId: memberIds }, transaction });
+  const sampleRowsByMemberId = await extractSampleRows(classId, memberIds, transaction);
+  for (const result of results) {
+    const storedSeries = result.isNewRecord ? EMPTY_SERIES : await findRideSeries(result.id, { transaction });
+    const series = mergeSampleRows(storedSeries, sampleRowsByMemberId.get(result.memberId));
+    await saveRideSeries(result.id, series, transaction);
+    result.set(
+      computeRideTotals({
+        series,
+        publishedTotals: classTotals.find(({ memberId }) => memberId === result.memberId),
+        plannedDurationMin: classSession.durationMin,
+        zoneMaxHr: result.zoneMaxHr,
+      }),
+    );
+  }
+}
+
+async function saveResults(results, transaction) {
+  const newRows = results.filter((result) => result.isNewRecord).map((result) => result.get());
+  await SessionResult.bulkCreate(newRows, { returning: false, transaction });
+  for (const result of results.filter(({ isNewRecord }) => !isNewRecord)) await result.save({ transaction });
 }
 
 /**
@@ -74,15 +89,11 @@ export async function computeResults(classSession, transaction, { correctedMembe
   const staleResults = await selectStaleResults(results, { classId, correctedMemberIds }, transaction);
   if (staleResults.length === 0) return;
 
-  const classTotals = await PublishedTotals.findAll({ where: { classId }, transaction });
-  // One rider at a time, so that memory stays flat and other requests run in between.
-  for (const result of staleResults) {
-    const publishedTotals = classTotals.find(({ memberId }) => memberId === result.memberId);
-    await recomputeRide(result, { classSession, publishedTotals }, transaction);
+  for (let index = 0; index < staleResults.length; index += RIDERS_PER_CHUNK) {
+    await recomputeRides(staleResults.slice(index, index + RIDERS_PER_CHUNK), classSession, transaction);
   }
-
   assignRanks(results, classSession);
-  for (const result of results) await result.save({ transaction });
+  await saveResults(results, transaction);
   await Booking.update({ status: 'attended' }, { where: { classId, status: 'checkedIn' }, transaction });
   const recomputedMemberIds = staleResults.map(({ memberId }) => memberId);
   await updateMilestones(recomputedMemberIds, transaction);

@@ -13,7 +13,7 @@ export const EMPTY_SERIES = {
   studioCalories: null,
 };
 
-// The arrays travel as JSON in both directions, because the driver's array conversion takes several times the CPU.
+// The arrays travel as text in both directions, because the driver's array conversion takes several times the CPU.
 
 /** Returns the ride's series as a plain object. Whatever `attributes` leaves out, or the ride lacks, is empty. */
 export async function findRideSeries(resultId, { attributes = Object.keys(EMPTY_SERIES), transaction } = {}) {
@@ -25,19 +25,22 @@ export async function findRideSeries(resultId, { attributes = Object.keys(EMPTY_
   return { ...EMPTY_SERIES, ...series };
 }
 
-export function saveRideSeries(resultId, series, transaction) {
+/** PostgreSQL's array literal of numbers and nulls differs from JSON's only in its brackets. */
+function formatArrayLiteral(readings) {
+  return `{${JSON.stringify(readings).slice(1, -1)}}`;
+}
+
+export function saveRideSeries(resultId, { studioCalories, ...arrays }, transaction) {
+  const literals = Object.entries(arrays).map(([name, readings]) => [name, formatArrayLiteral(readings)]);
   return selectRows(
     `INSERT INTO ride_series
        (result_id, energy, power_w, cadence_rpm, speed_kmh, distance_km, studio_hr, strap_hr, studio_calories)
-     SELECT $resultId, series.*
-     FROM json_to_record($series) AS series (
-       energy float8[], "powerW" smallint[], "cadenceRpm" smallint[], "speedKmh" float8[], "distanceKm" float8[],
-       "studioHr" smallint[], "strapHr" smallint[], "studioCalories" float8)
+     VALUES ($resultId, $energy, $powerW, $cadenceRpm, $speedKmh, $distanceKm, $studioHr, $strapHr, $studioCalories)
      ON CONFLICT (result_id) DO UPDATE SET
        energy = excluded.energy, power_w = excluded.power_w, cadence_rpm = excluded.cadence_rpm,
        speed_kmh = excluded.speed_kmh, distance_km = excluded.distance_km, studio_hr = excluded.studio_hr,
        strap_hr = excluded.strap_hr, studio_calories = excluded.studio_calories`,
-    { resultId, series: JSON.stringify(series) },
+    { resultId, studioCalories, ...Object.fromEntries(literals) },
     { transaction },
   );
 }
@@ -51,7 +54,7 @@ function getMergedLength(readings, seconds) {
 }
 
 function mergeStudioColumns(series, columns) {
-  if (columns.t === null) return series;
+  if (!columns) return series;
   const length = getMergedLength(series.energy, columns.t);
   const merged = {
     ...series,
@@ -78,7 +81,7 @@ function mergeStudioColumns(series, columns) {
 }
 
 function mergeStrapColumns(series, columns) {
-  if (columns.t === null) return series;
+  if (!columns) return series;
   const strapHr = copyWithLength(series.strapHr, getMergedLength(series.strapHr, columns.t));
   columns.t.forEach((t, rowIndex) => {
     strapHr[t] ??= columns.hr[rowIndex];

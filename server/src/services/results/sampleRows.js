@@ -1,5 +1,18 @@
 import { selectRows } from '../../database/connection.js';
 
+// One array per column is several times cheaper to transfer than one row per second.
+const STUDIO_SOURCE = {
+  table: 'live_samples',
+  columns: `json_build_object(
+    't', array_agg(t), 'energy', array_agg(energy), 'powerW', array_agg(power_w),
+    'cadenceRpm', array_agg(cadence_rpm), 'speedKmh', array_agg(speed_kmh), 'distanceKm', array_agg(distance_km),
+    'hr', array_agg(hr), 'calories', array_agg(calories))`,
+};
+const STRAP_SOURCE = {
+  table: 'strap_samples',
+  columns: `json_build_object('t', array_agg(t), 'hr', array_agg(hr))`,
+};
+
 /** Returns those of `memberIds` who have sample rows in the class. */
 export async function findMemberIdsWithSampleRows(classId, memberIds, transaction) {
   const rows = await selectRows(
@@ -13,26 +26,25 @@ export async function findMemberIdsWithSampleRows(classId, memberIds, transactio
   return rows.map(({ id }) => id);
 }
 
-/**
- * Deletes one rider's sample rows and returns them as `{ studio, strap }`, each an object of parallel arrays that
- * are null without rows. One JSON array per column is several times cheaper to transfer than one row per second.
- */
-export async function extractSampleRows(classId, memberId, transaction) {
-  const [sampleColumns] = await selectRows(
-    `WITH studio_rows AS (
-       DELETE FROM live_samples WHERE class_id = $classId AND member_id = $memberId RETURNING *
-     ), strap_rows AS (
-       DELETE FROM strap_samples WHERE class_id = $classId AND member_id = $memberId RETURNING *
-     )
-     SELECT
-       (SELECT json_build_object(
-          't', json_agg(t), 'energy', json_agg(energy), 'powerW', json_agg(power_w),
-          'cadenceRpm', json_agg(cadence_rpm), 'speedKmh', json_agg(speed_kmh),
-          'distanceKm', json_agg(distance_km), 'hr', json_agg(hr), 'calories', json_agg(calories))
-        FROM studio_rows) AS studio,
-       (SELECT json_build_object('t', json_agg(t), 'hr', json_agg(hr)) FROM strap_rows) AS strap`,
-    { classId, memberId },
+// A class's rows share their pages, so one pass for all riders is cheaper than one each. DELETE ... RETURNING would
+// sort the rows on disk.
+async function extractColumns({ table, columns }, bind, transaction) {
+  const source = `${table} WHERE class_id = $classId AND member_id = ANY ($memberIds::uuid[])`;
+  const riders = await selectRows(
+    `SELECT member_id AS "memberId", ${columns} AS columns FROM ${source} GROUP BY member_id`,
+    bind,
     { transaction },
   );
-  return sampleColumns;
+  await selectRows(`DELETE FROM ${source}`, bind, { transaction });
+  return new Map(riders.map((rider) => [rider.memberId, rider.columns]));
+}
+
+/**
+ * Deletes the riders' sample rows. Returns a Map from member id to `{ studio, strap }`, each an object of parallel
+ * arrays, or undefined without rows. The caller holds the class's exclusive lock, so that no row arrives meanwhile.
+ */
+export async function extractSampleRows(classId, memberIds, transaction) {
+  const studioColumns = await extractColumns(STUDIO_SOURCE, { classId, memberIds }, transaction);
+  const strapColumns = await extractColumns(STRAP_SOURCE, { classId, memberIds }, transaction);
+  return new Map(memberIds.map((id) => [id, { studio: studioColumns.get(id), strap: strapColumns.get(id) }]));
 }
