@@ -9,6 +9,7 @@ import { createBookingRouters } from './bookingRouters.js';
 import { createHealthRouter } from './health.js';
 import { createLiveRouters } from './liveRouters.js';
 import { authenticateMember, authenticateStudio } from './middleware/authenticate.js';
+import { createRequestThrottle } from './middleware/createRequestThrottle.js';
 import { handleError } from './middleware/handleError.js';
 import { normalizeInput, refuseInfiniteQueryValues } from './middleware/normalizeInput.js';
 import { createResultRouters } from './resultRouters.js';
@@ -46,6 +47,7 @@ export function createAppWithRouters(dependencies, routers) {
   app.set('trust proxy', config.trustedProxies);
   app.set('etag', false);
 
+  app.use(MEMBER_PATHS, createRequestThrottle());
   app.use(createRequestLogger(logger), helmet(), setCommonHeaders, ...extraMiddleware);
   app.use('/studio', authenticateStudio, express.json({ limit: '2mb' }));
   app.use(MEMBER_PATHS, authenticateMember);
