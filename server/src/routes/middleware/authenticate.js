@@ -1,6 +1,6 @@
 import {
   findSessionByToken,
-  findStudioByApiKey,
+  findStudioIdByApiKey,
   InvalidTokenError,
 } from '../../services/accounts/authentication.js';
 import { UnauthorizedError } from '../../utils/errors.js';
@@ -22,12 +22,12 @@ export async function authenticateMember(request, response, next) {
   next();
 }
 
-/** Sets `request.studio`. */
+/** Sets `request.studioId`. */
 export async function authenticateStudio(request, response, next) {
   const apiKey = getBearerToken(request);
-  const studio = apiKey && (await findStudioByApiKey(apiKey));
-  if (!studio)
+  const studioId = apiKey && (await findStudioIdByApiKey(apiKey));
+  if (!studioId)
     throw new UnauthorizedError('invalid_api_key', 'Authorization must be "Bearer <studio API key>"');
-  request.studio = studio;
+  request.studioId = studioId;
   next();
 }

@@ -6,15 +6,13 @@ import { listClassBookings } from '../../services/booking/listBookings.js';
 export function createStudioBookingsRouter() {
   const router = Router();
 
-  router.get('/studio/classes/:id/bookings', async ({ studio, params }, response) => {
-    const bookings = await listClassBookings({ studioId: studio.id, classId: params.id });
+  router.get('/studio/classes/:id/bookings', async ({ studioId, params }, response) => {
+    const bookings = await listClassBookings({ studioId, classId: params.id });
     response.json({ items: bookings.map(serializeStudioBooking) });
   });
 
-  router.post('/studio/bookings/:id/checkin', async ({ studio, params }, response) => {
-    response.json(
-      serializeStudioBooking(await checkInAtStudio({ studioId: studio.id, bookingId: params.id })),
-    );
+  router.post('/studio/bookings/:id/checkin', async ({ studioId, params }, response) => {
+    response.json(serializeStudioBooking(await checkInAtStudio({ studioId, bookingId: params.id })));
   });
 
   return router;

@@ -7,12 +7,12 @@ export function createDeletionRequestsRouter() {
   const router = Router();
 
   router.get('/studio/deletion-requests', async (request, response) => {
-    const members = await listDeletionRequests(request.studio.id);
+    const members = await listDeletionRequests(request.studioId);
     response.json({ items: members.map(serializeDeletionRequest) });
   });
 
   router.delete('/studio/members/:id', async (request, response) => {
-    await eraseMember({ studioId: request.studio.id, memberId: request.params.id });
+    await eraseMember({ studioId: request.studioId, memberId: request.params.id });
     response.status(204).end();
   });
 

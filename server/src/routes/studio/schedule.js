@@ -25,22 +25,22 @@ function parseClassAttributes(body) {
 export function createStudioScheduleRouter() {
   const router = Router();
 
-  router.put('/studio/instructors/:id', async ({ studio, params, body }, response) => {
+  router.put('/studio/instructors/:id', async ({ studioId, params, body }, response) => {
     const { name, photoUrl } = body;
-    const instructor = await putInstructor({ studioId: studio.id, instructorId: params.id, name, photoUrl });
+    const instructor = await putInstructor({ studioId, instructorId: params.id, name, photoUrl });
     response.json(serializeInstructor(instructor));
   });
 
-  router.put('/studio/classes/:id', async ({ studio, params, body }, response) => {
+  router.put('/studio/classes/:id', async ({ studioId, params, body }, response) => {
     const attributes = parseClassAttributes(body);
-    const classSession = await putClass({ studioId: studio.id, classId: params.id, attributes });
+    const classSession = await putClass({ studioId, classId: params.id, attributes });
     response.json(serializeStudioClass(await createStudioClassEntry(classSession)));
   });
 
-  router.put('/studio/classes/:id/state', async ({ studio, params, body }, response) => {
+  router.put('/studio/classes/:id/state', async ({ studioId, params, body }, response) => {
     const { state, elapsedSeconds } = body;
     const classSession = await setClassState({
-      studioId: studio.id,
+      studioId,
       classId: params.id,
       state,
       elapsedSeconds,

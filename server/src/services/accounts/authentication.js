@@ -1,16 +1,12 @@
 import { runInTransaction } from '../../database/connection.js';
 import { publishSessionsEnded } from '../../database/events.js';
 import { runLiveStatement } from '../../database/livePool.js';
-import { Member, Session, Studio } from '../../models/index.js';
+import { Member, Session } from '../../models/index.js';
 import { createBatchQueue } from '../../utils/createBatchQueue.js';
 import { UnauthorizedError } from '../../utils/errors.js';
 import { generateToken, hashToken } from '../../utils/tokens.js';
 
-const SELECT_STUDIO_BY_API_KEY = {
-  name: 'selectStudioByApiKey',
-  text: `SELECT id, name, city, timezone, has_numbered_bikes AS "hasNumberedBikes"
-         FROM studios WHERE api_key_hash = $1`,
-};
+const SELECT_STUDIO_ID = { name: 'selectStudioId', text: 'SELECT id FROM studios WHERE api_key_hash = $1' };
 
 export class InvalidTokenError extends UnauthorizedError {
   constructor() {
@@ -55,8 +51,8 @@ export function findSessionByToken(token) {
   return enqueueSessionLookup('sessions', hashToken(token));
 }
 
-/** Runs on the live pool, since every sample batch waits for it. */
-export async function findStudioByApiKey(apiKey) {
-  const [row] = await runLiveStatement(SELECT_STUDIO_BY_API_KEY, [hashToken(apiKey)]);
-  return row ? Studio.build(row, { isNewRecord: false, raw: true }) : null;
+/** Returns null for an unknown key. Runs on the live pool, since every sample batch waits for it. */
+export async function findStudioIdByApiKey(apiKey) {
+  const [row] = await runLiveStatement(SELECT_STUDIO_ID, [hashToken(apiKey)]);
+  return row?.id ?? null;
 }
