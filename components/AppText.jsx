@@ -4,6 +4,7 @@ import { useTheme } from '../context/ThemeContext';
 
 // Inter's ascent plus descent, as a fraction of the font size.
 const NATURAL_LINE_HEIGHT_RATIO = 1.21;
+const FIXED_SIZE_PROPS = { allowFontScaling: false, testID: 'fixedSizeText' };
 
 /**
  * With a fixed `lineHeight`, `adjustsFontSizeToFit` shrinks native text to 4 pt whenever pixel rounding leaves its
@@ -14,7 +15,10 @@ function convertLineHeightToMargins({ lineHeight, ...typeStyle }) {
   return { ...typeStyle, marginVertical, includeFontPadding: false };
 }
 
-/** `variant` is a key of TYPE_SCALE, `color` of `theme.colors` and `weight` of FONT_FAMILIES. */
+/**
+ * `variant` is a key of TYPE_SCALE, `color` of `theme.colors` and `weight` of FONT_FAMILIES. With `fixedSize` the
+ * text ignores the system's font scale.
+ */
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -22,6 +26,7 @@ export function AppText({
   align,
   tabular,
   compact,
+  fixedSize,
   style,
   ...textProps
 }) {
@@ -31,6 +36,7 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={compact || isHeadingSize ? MAX_FONT_SCALE.compact : MAX_FONT_SCALE.content}
+      {...(fixedSize && FIXED_SIZE_PROPS)}
       {...textProps}
       style={[
         textProps.adjustsFontSizeToFit ? convertLineHeightToMargins(typeStyle) : typeStyle,

@@ -40,8 +40,7 @@ export function Avatar({ name = '', photoUrl, size = 36, isIncognito = false, to
     <View aria-hidden style={[styles.circle, dimensions, { backgroundColor: background }]}>
       <AppText
         weight="bold"
-        allowFontScaling={false}
-        testID="fixedSizeText"
+        fixedSize
         numberOfLines={1}
         style={{ color: foreground, fontSize: size * 0.36, lineHeight: size * 0.56 }}
       >

@@ -42,13 +42,7 @@ export function IconButton({
       </View>
       {badgeCount > 0 ? (
         <View style={styles.badge}>
-          <AppText
-            variant="micro"
-            weight="bold"
-            color="onAccent"
-            allowFontScaling={false}
-            testID="fixedSizeText"
-          >
+          <AppText variant="micro" weight="bold" color="onAccent" fixedSize>
             {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
           </AppText>
         </View>

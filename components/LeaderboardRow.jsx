@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { LAYOUT, RADIUS, SPACING } from '../constants/theme';
 import { createThemedStyles } from '../context/ThemeContext';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { formatNumber } from '../utils/format';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
@@ -47,6 +48,9 @@ export const LeaderboardRow = memo(function LeaderboardRow({
   isPinned = false,
 }) {
   const styles = useStyles();
+  // A narrow row gives the name room at the expense of the other columns.
+  const isNarrow = useIsNarrow();
+  const energyVariant = isPinned ? 'title' : 'subtitle';
   const rowColors = isPinned ? PINNED_COLORS : getRowColors({ rank, hidden, isSelf });
   const energyText = formatNumber(energy);
   const spokenParts = [
@@ -70,23 +74,29 @@ export const LeaderboardRow = memo(function LeaderboardRow({
         align="center"
         tabular
         compact
-        style={styles.rank}
+        style={isNarrow ? styles.narrowRank : styles.rank}
       >
         {formatNumber(rank)}
       </AppText>
       <Avatar
         name={avatarName}
         photoUrl={photoUrl}
-        size={34}
+        size={isNarrow ? 26 : 34}
         isIncognito={hidden}
         tone={rowColors.avatarTone}
       />
-      <View style={styles.identity}>
-        <AppText weight="semibold" color={rowColors.label} compact numberOfLines={1}>
+      <View style={isNarrow ? styles.narrowIdentity : styles.identity}>
+        <AppText
+          variant={isNarrow ? 'callout' : 'body'}
+          weight="semibold"
+          color={rowColors.label}
+          compact
+          numberOfLines={1}
+        >
           {label}
         </AppText>
         {detail ? (
-          <AppText variant="footnote" color={rowColors.detail} compact numberOfLines={1}>
+          <AppText variant="footnote" color={rowColors.detail} compact numberOfLines={1} adjustsFontSizeToFit>
             {detail}
           </AppText>
         ) : null}
@@ -102,10 +112,10 @@ export const LeaderboardRow = memo(function LeaderboardRow({
       <MetricValue
         value={energyText}
         unit="kJ"
-        variant={isPinned ? 'title' : 'subtitle'}
+        variant={isNarrow ? 'headline' : energyVariant}
         color={rowColors.value}
         unitColor={rowColors.detail}
-        style={styles.energy}
+        style={[styles.energy, isNarrow && styles.narrowEnergy]}
       />
     </View>
   );
@@ -127,4 +137,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   identity: { flex: 1, marginLeft: SPACING.xs },
   bar: { marginTop: SPACING.xs },
   energy: { minWidth: 76, justifyContent: 'flex-end' },
+  narrowRank: { minWidth: 28 },
+  narrowIdentity: { flex: 1 },
+  narrowEnergy: { minWidth: 64 },
 }));

@@ -39,7 +39,7 @@ export function ListRow({
             {title}
           </AppText>
           {value ? (
-            <AppText variant="callout" color="textSecondary" numberOfLines={1} style={styles.shrinking}>
+            <AppText variant="callout" color="textSecondary" style={styles.shrinking}>
               {value}
             </AppText>
           ) : null}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../constants/theme';
+import { SPACING, TYPE_SCALE } from '../constants/theme';
 import { MISSING_VALUE } from '../utils/format';
 import { AppText } from './AppText';
 
@@ -29,6 +29,8 @@ export function MetricValue({
         color={hasValue ? color : 'textSecondary'}
         tabular
         compact
+        // These sizes are legible unscaled, and Live needs the height for its seven tiles.
+        fixedSize={TYPE_SCALE[variant].fontSize >= TYPE_SCALE.largeTitle.fontSize}
         numberOfLines={1}
         adjustsFontSizeToFit
         style={[styles.value, valueStyle]}

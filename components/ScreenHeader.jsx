@@ -5,6 +5,8 @@ import { Chip } from './Chip';
 import { IconButton } from './IconButton';
 import { useToastClearance } from './Toast';
 
+const MAX_LARGE_TITLE_LENGTH = 30;
+
 /** The row above a pushed screen's title: the back button and trailing `actions`. */
 export function BackRow({ onBack, actions }) {
   useToastClearance();
@@ -22,12 +24,16 @@ export function ScreenHeader({ title, eyebrow, actions, isOffline = false }) {
     <View style={styles.header}>
       <View style={styles.titles}>
         {typeof eyebrow === 'string' ? (
-          <AppText variant="eyebrow" color="textSecondary" compact numberOfLines={2}>
+          <AppText variant="eyebrow" color="textSecondary" compact>
             {eyebrow || '\u00A0'}
           </AppText>
         ) : null}
         <View style={styles.titleRow}>
-          <AppText role="heading" variant="largeTitle" numberOfLines={3} style={styles.title}>
+          <AppText
+            role="heading"
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}
+            style={styles.title}
+          >
             {title}
           </AppText>
           {isOffline ? <Chip label="Offline" tone="warning" size="small" icon="cloud-offline" /> : null}

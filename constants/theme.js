@@ -11,6 +11,7 @@ export const LAYOUT = {
   bannerHeight: 44,
   tabBarHeight: 60,
   compactWindowHeight: 740,
+  narrowWindowWidth: 340,
 };
 
 export const FONT_FAMILIES = {

@@ -1,6 +1,7 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { resultListKey } from '../../hooks/useHistory';
 import { layOutChart, scrubChart } from '../../test/chartGestures';
 import { createMember } from '../../test/factories';
 import { createErrorResponse } from '../../test/fakeApi';
@@ -8,6 +9,7 @@ import { renderScreen } from '../../test/renderScreen';
 import {
   createMilestone,
   createReferenceRide,
+  createResult,
   createResultDetail,
   createStandings,
   HISTORY_NOW,
@@ -120,6 +122,35 @@ it('leaves the ride included when the exclusion fails', async () => {
   await waitFor(() =>
     expect(screen.getByRole('switch', { name: 'Exclude from personal bests' })).not.toBeChecked(),
   );
+});
+
+describe('while only the cached totals are known', () => {
+  async function renderCachedResult({ celebrate }) {
+    const result = createResult();
+    const { queryClient, navigation } = await renderScreen(SessionDetailScreen, {
+      now: HISTORY_NOW,
+      params: { resultId: result.id },
+      routes: { 'GET /results/:id': () => new Promise(() => {}) },
+    });
+    queryClient.setQueryData(resultListKey, {
+      pages: [{ items: [result], nextCursor: null }],
+      pageParams: [null],
+    });
+    await act(async () => navigation.setParams({ celebrate }));
+  }
+
+  it('withholds the zones, which the power card would move', async () => {
+    await renderCachedResult({ celebrate: false });
+
+    expect(screen.getByLabelText('Loading the charts')).toBeOnTheScreen();
+    expect(screen.queryByText('Heart rate zones')).toBeNull();
+  });
+
+  it('withholds the totals, which a celebration would move', async () => {
+    await renderCachedResult({ celebrate: true });
+
+    expect(screen.getByLabelText('Loading your ride')).toBeOnTheScreen();
+  });
 });
 
 describe('celebration', () => {

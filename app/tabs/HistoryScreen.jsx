@@ -73,12 +73,12 @@ export function HistoryScreen({ navigation }) {
         isOffline={isOffline}
         actions={
           <>
+            {hasRides ? <ExportButton /> : null}
             <IconButton
               icon="people-outline"
               label="Your studio"
               onPress={() => navigation.navigate('Studio')}
             />
-            {hasRides ? <ExportButton /> : null}
           </>
         }
       />

@@ -41,14 +41,7 @@ function SplitBars({ splits }) {
     <View aria-hidden style={styles.splits}>
       <View style={styles.splitAxis}>
         {['Gain', 'Loss'].map((label) => (
-          <AppText
-            key={label}
-            variant="micro"
-            weight="regular"
-            color="textSecondary"
-            allowFontScaling={false}
-            testID="fixedSizeText"
-          >
+          <AppText key={label} variant="micro" weight="regular" color="textSecondary" fixedSize>
             {label}
           </AppText>
         ))}

@@ -65,7 +65,6 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     minWidth: 94,
-    maxWidth: 140,
     alignItems: 'center',
     paddingVertical: 10,
     paddingHorizontal: SPACING.sm,

@@ -28,7 +28,7 @@ export const ResultCard = memo(function ResultCard({ result, onOpen }) {
       <View style={styles.row}>
         <View style={styles.texts}>
           <View style={styles.titleRow}>
-            <AppText variant="rowTitle" numberOfLines={1} style={styles.title}>
+            <AppText variant="rowTitle" style={styles.title}>
               {result.className}
             </AppText>
             {result.isPersonalBest ? <Chip label="PB" icon="trophy" tone="accent" size="small" /> : null}
@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
   card: { gap: 10, paddingTop: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1, gap: SPACING.xxs },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   title: { flexShrink: 1 },
 });

@@ -31,7 +31,7 @@ function EnergyCard({ result }) {
         <BestStatus result={result} />
       </View>
       <View>
-        <AppText variant="largeTitle" align="right">
+        <AppText variant="largeTitle" align="right" fixedSize>
           {formatOrdinal(result.rank)}
         </AppText>
         <AppText variant="footnote" color="textSecondary" align="right" compact>

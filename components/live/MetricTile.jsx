@@ -25,6 +25,7 @@ export function MetricTile({ label, value, unit, spokenDetail, note, backdrop, i
           compact
           numberOfLines={1}
           adjustsFontSizeToFit
+          style={styles.label}
         >
           {label}
         </AppText>
@@ -48,5 +49,12 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   compact: { paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md },
-  labelRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', minHeight: 17 },
+  labelRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: 17,
+    maxWidth: '100%',
+  },
+  label: { flexShrink: 1 },
 });

@@ -28,7 +28,7 @@ function TileRow({ style, children }) {
   );
 }
 
-/** The seven tiles fill the page. It scrolls only when enlarged text overflows a small phone. */
+/** The seven tiles fill the page. It scrolls only in a window that is shorter than 640 pt. */
 export const MetricsPage = memo(function MetricsPage() {
   const isCompact = useIsCompact();
   const secondaryRows = isCompact

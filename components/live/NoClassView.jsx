@@ -30,7 +30,7 @@ function NextBookingCard({ booking, now }) {
         <AppText variant="eyebrow" color="onAccentSecondary" compact>
           Next · {formatDayAndTime(startAt, now)}
         </AppText>
-        <AppText variant="subtitle" color="onAccent" numberOfLines={2}>
+        <AppText variant="subtitle" color="onAccent">
           {name}
         </AppText>
         <AppText variant="callout" color="onAccentSecondary">

@@ -28,6 +28,7 @@ function Countdown({ classSession: { startAt, checkInOpensAt, endAt, instructor 
         role="timer"
         variant={remainingSeconds < 3600 ? 'hero' : 'display'}
         tabular
+        fixedSize
         numberOfLines={1}
         adjustsFontSizeToFit
       >

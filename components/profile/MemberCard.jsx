@@ -16,10 +16,8 @@ export function MemberCard({ member, privacy }) {
       <View style={styles.identity}>
         <Avatar name={fullName} photoUrl={photoUrl} size={56} tone="accent" />
         <View style={styles.names}>
-          <AppText variant="subtitle" numberOfLines={2}>
-            {fullName}
-          </AppText>
-          <AppText variant="footnote" color="textSecondary" numberOfLines={1}>
+          <AppText variant="subtitle">{fullName}</AppText>
+          <AppText variant="footnote" color="textSecondary">
             {privacy ? `Shown as ${getLeaderboardLabel(member, privacy)}` : member.displayName}
           </AppText>
         </View>

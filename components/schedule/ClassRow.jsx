@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { LAYOUT, SPACING } from '../../constants/theme';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useStudioTime } from '../../hooks/useStudioTime';
 import { getClassStatus, getSpotsLeft, isBeforeBookingWindow } from '../../utils/classStatus';
 import { formatSpot, joinParts } from '../../utils/classText';
@@ -22,10 +23,11 @@ const STATUS_CHIPS = {
   available: { label: 'Book', icon: 'time-outline' },
 };
 
-function StartTime({ classSession, color }) {
+function StartTime({ classSession, color, isInline }) {
   const { time, period } = useStudioTime().getTimeParts(classSession.startAt);
+  const columnStyle = period ? styles.timeWithPeriod : styles.time;
   return (
-    <View style={period ? styles.timeWithPeriod : styles.time}>
+    <View style={isInline ? styles.inlineTime : columnStyle}>
       <AppText variant="headline" color={color} tabular compact>
         {time}
         {period ? (
@@ -66,6 +68,7 @@ export function ClassRow({ classSession, now, onPress, onBook, isBookingPending,
   const { name, instructor, room, startAt, durationMin, bookedCount, capacity, bookingOpensAt } =
     classSession;
   const startTime = useStudioTime().formatTime(startAt);
+  const isNarrow = useIsNarrow();
   const status = getClassStatus(classSession, now);
   const isInactive = status === 'started' || status === 'cancelled';
   const color = isInactive ? 'textSecondary' : 'text';
@@ -87,17 +90,13 @@ export function ClassRow({ classSession, now, onPress, onBook, isBookingPending,
         onPress={onPress}
         style={styles.summary}
       >
-        <StartTime classSession={classSession} color={color} />
+        {isNarrow ? null : <StartTime classSession={classSession} color={color} />}
         <View style={styles.texts}>
-          <AppText
-            variant="rowTitle"
-            color={color}
-            numberOfLines={2}
-            style={status === 'cancelled' && styles.struckThrough}
-          >
+          {isNarrow ? <StartTime classSession={classSession} color={color} isInline /> : null}
+          <AppText variant="rowTitle" color={color} style={status === 'cancelled' && styles.struckThrough}>
             {name}
           </AppText>
-          <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
+          <AppText variant="footnote" color="textSecondary">
             {joinParts(instructor.name, room)}
           </AppText>
           <Occupancy classSession={classSession} isInactive={isInactive} note={note} />
@@ -132,6 +131,7 @@ const styles = StyleSheet.create({
   },
   time: { minWidth: 54, gap: SPACING.xxs },
   timeWithPeriod: { minWidth: 73, gap: SPACING.xxs },
+  inlineTime: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
   texts: { flex: 1 },
   struckThrough: { textDecorationLine: 'line-through' },
   occupancy: {

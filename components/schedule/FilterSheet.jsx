@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, marginTop: SPACING.xs },
   chip: { maxWidth: '100%' },
   buttons: { flexDirection: 'row', gap: SPACING.sm },
-  mainButton: { flex: 1 },
+  mainButton: { flex: 1, paddingHorizontal: SPACING.sm },
 });

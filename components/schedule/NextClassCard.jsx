@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { LAYOUT, RADIUS, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useStudioTime } from '../../hooks/useStudioTime';
 import { findNextClass } from '../../utils/bookedClasses';
@@ -35,40 +36,34 @@ export function NextClassCard({ bookedClasses, onOpenClass, onCheckIn, onOpenLiv
   const details = joinParts(studioTime.formatTime(startAt), instructor.name, formatSpot(booking));
   const isCheckInOpen = canCheckIn(classSession, now);
   const isLiveOpen = canOpenLive(classSession, now);
+  const isStacked = useIsNarrow() && (isCheckInOpen || isLiveOpen);
+  const buttonProps = { variant: 'inverse', size: 'medium', style: isStacked && styles.stackedButton };
 
   return (
     <Card tone="accent" style={styles.card}>
-      <View style={styles.row}>
+      <View style={isStacked ? styles.column : styles.row}>
         <PressableScale
           aria-label={`${eyebrow}: ${name}, ${details}`}
           onPress={() => onOpenClass(id)}
-          style={styles.summary}
+          style={[styles.summary, !isStacked && styles.stretched]}
         >
-          <View style={styles.texts}>
+          <View style={styles.stretched}>
             <AppText variant="eyebrow" color="onAccentSecondary" compact>
               {eyebrow}
             </AppText>
-            <AppText variant="subtitle" color="onAccent" numberOfLines={2}>
+            <AppText variant="subtitle" color="onAccent">
               {name}
             </AppText>
-            <AppText variant="footnote" weight="medium" color="onAccent" numberOfLines={2}>
+            <AppText variant="footnote" weight="medium" color="onAccent">
               {details}
             </AppText>
           </View>
           {isCheckInOpen || isLiveOpen ? null : <Icon name="chevron-forward" color="onAccent" />}
         </PressableScale>
         {isCheckInOpen ? (
-          <Button
-            label="Check In"
-            icon="qr-code"
-            variant="inverse"
-            size="medium"
-            onPress={() => onCheckIn(id)}
-          />
+          <Button label="Check In" icon="qr-code" {...buttonProps} onPress={() => onCheckIn(id)} />
         ) : null}
-        {isLiveOpen ? (
-          <Button label="Go to Live" icon="pulse" variant="inverse" size="medium" onPress={onOpenLive} />
-        ) : null}
+        {isLiveOpen ? <Button label="Go to Live" icon="pulse" {...buttonProps} onPress={onOpenLive} /> : null}
       </View>
       {bookedClasses.length > 1 ? (
         <PressableScale onPress={onOpenBookings} pressedScale={1} style={styles.link}>
@@ -85,14 +80,15 @@ export function NextClassCard({ bookedClasses, onOpenClass, onCheckIn, onOpenLiv
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { padding: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingRight: LAYOUT.cardPadding },
+  column: { paddingRight: LAYOUT.cardPadding },
+  stackedButton: { marginLeft: LAYOUT.cardPadding, marginBottom: LAYOUT.cardPadding },
   summary: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: LAYOUT.cardPadding,
     paddingLeft: LAYOUT.cardPadding,
   },
-  texts: { flex: 1 },
+  stretched: { flex: 1 },
   link: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import { Dimensions } from 'react-native';
 
-// react-native-web drops `allowFontScaling`, so the text that turns it off is matched by its font or its test ID.
+// react-native-web drops `allowFontScaling`, so icons and `fixedSize` AppText are matched by font and test ID.
 const FIXED_SIZE_SELECTOR = '[style*="font-family: ionicons"], [data-testid="fixedSizeText"]';
 
 /**

@@ -43,6 +43,23 @@ test('all seven tiles fit a small phone and follow each sample once the class go
   for (const label of TILE_LABELS) await expect(getTile(page, label)).toBeInViewport({ ratio: 0.99 });
 });
 
+test('all seven tiles fit a small phone at 130% text', async ({ openApp, createClass }) => {
+  const { members, start } = await createClass({ riders: [RIDER] });
+  await start();
+
+  const page = await openLiveTab(
+    await openApp({
+      member: members[0],
+      viewport: { width: 360, height: 640 },
+      isMobile: true,
+      fontScale: 1.3,
+    }),
+  );
+
+  await expect(page.getByText('Power', { exact: true })).toHaveCSS('font-size', '14.3px');
+  for (const label of TILE_LABELS) await expect(getTile(page, label)).toBeInViewport({ ratio: 0.99 });
+});
+
 test('a stopped feed blanks all but the strap and shows Reconnecting until it resumes', async ({
   openApp,
   createClass,

@@ -43,19 +43,20 @@ export const test = base.extend({
   },
 
   /**
-   * `openApp({ member?, ...contextOptions })` opens the app on a new phone, signed in as `member` if given, and returns
-   * its page. An uncaught exception or a console error on any phone fails the test.
+   * `openApp({ member?, fontScale?, ...contextOptions })` opens the app on a new phone, signed in as `member` if given,
+   * and returns its page. `fontScale` needs the option `isMobile`.
+   * An uncaught exception or a console error on any phone fails the test.
    */
   openApp: async ({ backend, browser }, use) => {
     const contexts = [];
     const errorMessages = [];
-    await use(async ({ member, ...contextOptions } = {}) => {
+    await use(async ({ member, fontScale = FONT_SCALE, ...contextOptions } = {}) => {
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
       const storedValues = member ? await getSignedInValues(backend.apiUrl, member) : {};
       await context.addInitScript(prepareWindow, {
         apiUrl: backend.apiUrl,
-        fontScale: FONT_SCALE,
+        fontScale,
         storedValues,
       });
       const page = await context.newPage();
