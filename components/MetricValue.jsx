@@ -38,7 +38,13 @@ export function MetricValue({
         {hasValue ? value : MISSING_VALUE}
       </AppText>
       {unit ? (
-        <AppText variant={UNIT_VARIANTS[variant] ?? 'caption'} weight="regular" color={unitColor} compact>
+        <AppText
+          variant={UNIT_VARIANTS[variant] ?? 'caption'}
+          weight="regular"
+          color={unitColor}
+          compact
+          style={styles.unit}
+        >
           {unit}
         </AppText>
       ) : null}
@@ -49,4 +55,5 @@ export function MetricValue({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
   value: { flexShrink: 1 },
+  unit: { flexShrink: 0 },
 });
