@@ -2,9 +2,15 @@ import { parse } from 'csv-parse/sync';
 
 const COLUMN_NAMES = ['t', 'powerW', 'hr', 'cadenceRpm', 'speedKmh', 'distanceKm'];
 const MAX_VALID_POWER_W = 2500;
+// Only these columns reach 1,000.
+const THOUSANDS_COLUMN_NAMES = ['t', 'powerW'];
+const AMBIGUOUS_NUMBER = /^[1-9][.,]\d{3}$/;
 
 function parseCell(text, columnName, lineNumber) {
   if (text === '' && columnName !== 't') return null;
+  if (THOUSANDS_COLUMN_NAMES.includes(columnName) && AMBIGUOUS_NUMBER.test(text)) {
+    throw new Error(`Line ${lineNumber}: ${columnName} must have no thousands separator, but is "${text}"`);
+  }
   const value = text === '' ? NaN : Number(text.replace(',', '.'));
   if (!Number.isFinite(value))
     throw new Error(`Line ${lineNumber}: ${columnName} must be a number, but is "${text}"`);

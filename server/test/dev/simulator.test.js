@@ -89,6 +89,10 @@ describe('parseRecordedRide', () => {
     expect(parseRecordedRide(csvText, 'id')).toMatchObject([{ powerW: 200, hr: null, speedKmh: 24.5 }]);
   });
 
+  it.each(['1,200', '1.200'])('refuses the power %s, whose separator is ambiguous', (power) => {
+    expect(() => parseRecordedRide(`${HEADER}\n0,"${power}",,,,`, 'id')).toThrow('no thousands separator');
+  });
+
   it('names the line and column of a value that is no number', () => {
     expect(() => parseRecordedRide(`${HEADER}\n0,fast,,,,`, 'id')).toThrow('Line 2: powerW must be a number');
   });
