@@ -6,7 +6,6 @@ import { FEED_TIMEOUT_MS } from '../../stores/liveStore';
 import { createMember, createUuid } from '../../test/factories';
 import { createErrorResponse } from '../../test/fakeApi';
 import {
-  CLASS_ID,
   createBestRide,
   createClassStateMessage,
   createLiveEntry,
@@ -30,12 +29,9 @@ describe('without a class', () => {
 
   it("opens the next booking's check-in", async () => {
     const bookings = [createRideBooking({ status: 'booked', state: 'scheduled' })];
-    const { navigation } = await renderLive({ bookings, elapsedSeconds: -600 });
+    await renderLive({ bookings, elapsedSeconds: -600 });
     fireEvent.press(await screen.findByRole('button', { name: 'Check In' }));
-    expect(navigation.getCurrentRoute()).toMatchObject({
-      name: 'ClassDetail',
-      params: { classId: CLASS_ID, opensCheckIn: true },
-    });
+    expect(await screen.findByLabelText('Check-in QR code')).toBeOnTheScreen();
   });
 
   it("notices a check-in by the studio's scanner", async () => {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useServerTime } from '../../hooks/useServerTime';
+import { useSheet } from '../../hooks/useSheet';
 import { useStudioTime } from '../../hooks/useStudioTime';
 import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
 import { findNextBooking, hasCheckInOpened } from '../../utils/activeBooking';
@@ -12,6 +13,7 @@ import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { CheckInSheet } from '../schedule/CheckInSheet';
 import { Screen } from '../Screen';
 import { SkeletonList } from '../Skeleton';
 import { StateView } from '../StateView';
@@ -21,6 +23,7 @@ const CLOCK_INTERVAL_MS = 10_000;
 
 function NextBookingCard({ booking, now }) {
   const navigation = useNavigation();
+  const checkInSheet = useSheet();
   const { formatDayAndTime, formatTime } = useStudioTime();
   const { id: classId, name, startAt, checkInOpensAt } = booking.classSession;
   const canCheckIn = hasCheckInOpened(booking, now);
@@ -41,8 +44,9 @@ function NextBookingCard({ booking, now }) {
         label={canCheckIn ? 'Check In' : 'View'}
         variant="inverse"
         size="medium"
-        onPress={() => navigation.navigate('ClassDetail', { classId, opensCheckIn: canCheckIn })}
+        onPress={canCheckIn ? checkInSheet.open : () => navigation.navigate('ClassDetail', { classId })}
       />
+      <CheckInSheet sheet={checkInSheet} classId={classId} />
     </Card>
   );
 }
