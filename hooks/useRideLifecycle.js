@@ -48,12 +48,25 @@ function useActiveBooking() {
   return findActiveBooking(bookings ?? [], now);
 }
 
+/** Closes a cancelled ride after its planned end, so that Live shows the member's next class. */
+function useCancelledRideExpiry() {
+  const { liveStore } = useDependencies();
+  const now = useServerTime(BOOKING_CHECK_INTERVAL_MS);
+  const isExpired = useLive(
+    ({ classState, booking }) => classState === 'cancelled' && now > Date.parse(booking.classSession.endAt),
+  );
+  useEffect(() => {
+    if (isExpired) liveStore.getState().closeRide();
+  }, [isExpired, liveStore]);
+}
+
 /** Opens the ride of the member's checked-in booking, and ends it when that booking is no longer active. */
 export function useActiveRide() {
   const { apiClient, liveStore } = useDependencies();
   const activeBooking = useActiveBooking();
   const classState = useLive((state) => state.classState);
   const isFinished = classState === 'finished';
+  useCancelledRideExpiry();
 
   useEffect(() => {
     // A finished ride opens its summary first, unless the member's next class is already running.

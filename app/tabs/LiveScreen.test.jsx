@@ -210,6 +210,14 @@ describe('at the end', () => {
     expect(await screen.findByText('Class cancelled')).toBeOnTheScreen();
   });
 
+  it("stops reporting a cancellation after the class's planned end", async () => {
+    const context = await renderRide();
+    removeBooking(context, createClassDetail('cancelled'));
+    await screen.findByText('Class cancelled');
+    act(() => context.serverClock.synchronize(getClassTime(2 * 3600), Date.now()));
+    expect(await screen.findByText('Check in to a class to see live data.')).toBeOnTheScreen();
+  });
+
   it('closes the ride when the member cancels the booking', async () => {
     const bookings = [createRideBooking({ state: 'scheduled' })];
     removeBooking(await renderLive({ bookings, elapsedSeconds: -600 }), createClassDetail('scheduled'));
