@@ -77,6 +77,14 @@ describe('during the class', () => {
     expect(screen.getByLabelText(/^Heart rate: 140 bpm/)).toBeOnTheScreen();
   });
 
+  it('hides the rank after the connection has been silent for the feed timeout', async () => {
+    const { sendMessage } = await renderRide();
+    await sendMessage({ type: 'leaderboard', entries: [createLiveEntry(1, 90, { isSelf: true })] });
+    screen.getByLabelText('Your rank: 1 of 1');
+    await advanceTime(FEED_TIMEOUT_MS);
+    expect(screen.queryByLabelText(/^Your rank/)).toBeNull();
+  });
+
   it('shows Reconnecting when the bike has sent nothing since the start', async () => {
     const { sendMessage } = await renderRide();
     await advanceTime(FEED_TIMEOUT_MS / 2);

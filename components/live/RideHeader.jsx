@@ -24,7 +24,10 @@ function ClassProgress({ durationSeconds }) {
 }
 
 function Rank() {
-  const rank = useLive((state) => selectOwnEntry(state)?.rank);
+  // While the socket is open, the rank stays current even without the member's own samples.
+  const rank = useLive((state) =>
+    state.isFeedStale && !state.isConnected ? undefined : selectOwnEntry(state)?.rank,
+  );
   const riderCount = useLive((state) => state.entries.length);
   return (
     <View accessible aria-label={rank ? `Your rank: ${rank} of ${riderCount}` : 'Not ranked yet'}>
