@@ -35,7 +35,7 @@ export function createDependencies(services) {
     serverClock,
     getToken: () => sessionStore.getState().getToken(),
     hasNetwork: () => connectivityStore.getState().hasNetwork,
-    onUnauthorized: () => sessionStore.getState().signOut(),
+    onUnauthorized: () => sessionStore.getState().handleRevocation(),
     onReachabilityChange: (isServerReachable) => connectivityStore.setState({ isServerReachable }),
   });
   const sessionRevoker = createSessionRevoker({ apiClient, tokenStorage, onError });

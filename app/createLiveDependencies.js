@@ -99,7 +99,7 @@ export function createLiveDependencies({
       onMessage: handleMessage,
       onConnectionChange: (isConnected) => liveStore.setState({ isConnected }),
       onRefusal: () => invalidateQuery(queryKeys.bookings),
-      onUnauthorized: () => sessionStore.getState().signOut(),
+      onUnauthorized: () => sessionStore.getState().handleRevocation(),
       onUpload: handleUpload,
       onError,
     });

@@ -8,6 +8,10 @@ export function useSessionStatus() {
   return useStore(useDependencies().sessionStore, (state) => state.status);
 }
 
+export function useIsSessionRevoked() {
+  return useStore(useDependencies().sessionStore, (state) => state.isSessionRevoked);
+}
+
 /** Returns the function that starts a session from the server's `{ token, member }`. */
 export function useStartSession() {
   return useStore(useDependencies().sessionStore, (state) => state.signIn);

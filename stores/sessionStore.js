@@ -17,6 +17,7 @@ export function createSessionStore({ tokenStorage, keyValueStorage, onSignOut, o
     token: null,
     member: null,
     isFirstRun: false,
+    isSessionRevoked: false,
 
     /** Resumes the stored session without the network. */
     async restore() {
@@ -47,7 +48,7 @@ export function createSessionStore({ tokenStorage, keyValueStorage, onSignOut, o
     },
 
     async signIn({ token, member }) {
-      set({ status: 'signedIn', token, member });
+      set({ status: 'signedIn', token, member, isSessionRevoked: false });
       await Promise.all([tokenStorage.setToken(token).catch(onError), writeMember(member).catch(onError)]);
     },
 
@@ -60,6 +61,12 @@ export function createSessionStore({ tokenStorage, keyValueStorage, onSignOut, o
     },
 
     setIsFirstRun: (isFirstRun) => set({ isFirstRun }),
+
+    /** For a token that the server refused, as after a password change or the account's erasure. */
+    handleRevocation() {
+      set({ isSessionRevoked: true });
+      return get().signOut();
+    },
 
     async signOut() {
       set({ status: 'signedOut', token: null, member: null, isFirstRun: false });

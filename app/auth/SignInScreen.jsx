@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { signInFormSchema } from '../../api/forms/accountForms';
 import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
@@ -13,6 +14,7 @@ import { LAYOUT, SPACING } from '../../constants/theme';
 import { useAuthentication } from '../../hooks/useAuthentication';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useServerForm } from '../../hooks/useServerForm';
+import { useIsSessionRevoked } from '../../hooks/useSession';
 
 /** Shrinks on a short phone and hides for the keyboard, so that the form fits without scrolling. */
 function Artwork() {
@@ -24,6 +26,7 @@ function Artwork() {
 
 export function SignInScreen({ navigation }) {
   const { signIn } = useAuthentication();
+  const isSessionRevoked = useIsSessionRevoked();
   const { form, control, submit, isSubmitting, submitError, getNextFieldProps, lastFieldProps } =
     useServerForm({
       schema: signInFormSchema,
@@ -43,6 +46,14 @@ export function SignInScreen({ navigation }) {
           </AppText>
           <AppText color="textSecondary">Book your bike. Ride live. Beat your best.</AppText>
         </View>
+        {isSessionRevoked ? (
+          <Banner
+            icon="information-circle"
+            title="You were signed out"
+            message="Your password changed or your account was deleted."
+            isAnnounced
+          />
+        ) : null}
         <FormField
           control={control}
           name="email"
