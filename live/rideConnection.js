@@ -70,6 +70,7 @@ export function createRideConnection({
   return {
     joinClass(classSession) {
       const classId = classSession.id;
+      const nowMs = serverClock.getTime();
       leaveClass();
       const socket = openLiveSocket({
         WebSocket,
@@ -83,8 +84,8 @@ export function createRideConnection({
         classId,
         socket,
         sampleClock: createSampleClock(classSession.startedAt ?? classSession.startAt),
-        isScheduled: false,
-        lastMessageAtMs: null,
+        isScheduled: classSession.state === 'scheduled' && nowMs < Date.parse(classSession.startAt),
+        lastMessageAtMs: nowMs,
         recordingEndMs: getRideDeadline(classSession),
       };
     },

@@ -118,6 +118,14 @@ it.each(['scheduled', 'finished', 'cancelled'])('records nothing while the class
   expect(await countStoredChunks()).toBe(0);
 });
 
+it("records nothing before the planned start while it awaits the socket's first message", async () => {
+  const { connection } = await joinClass({ state: 'scheduled' });
+  jest.setSystemTime(new Date(getClassTime(-600)));
+  connection.joinClass(createRideBooking({ state: 'scheduled' }).classSession);
+  connection.recordHeartRate(150);
+  expect(await countStoredChunks()).toBe(0);
+});
+
 it('records while disconnected from a scheduled class, which may have started', async () => {
   const { connection, socket } = await joinClass({ state: 'scheduled' });
   socket.receiveClose(1006);
