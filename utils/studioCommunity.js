@@ -5,7 +5,7 @@ import { formatClassCount, formatEnergyMargin } from './resultText';
 export function describeMonthStanding(ownEntry, { entries, riderCount }) {
   const entryAbove = entries.findLast((entry) => entry.rank < ownEntry.rank);
   if (!entryAbove)
-    return riderCount === 1 ? 'The first to ride' : `Leading ${formatCount(riderCount, 'rider')}`;
+    return riderCount === 1 ? 'The first to ride' : `Top of ${formatCount(riderCount, 'rider')}`;
   return `${formatEnergyMargin(entryAbove.energy - ownEntry.energy)} behind ${formatOrdinal(entryAbove.rank)}`;
 }
 

@@ -17,7 +17,7 @@ function renderStudio(entries) {
 
 it.each([
   [4, '10 kJ behind 3rd'],
-  [1, 'Leading 12 riders'],
+  [1, 'Top of 12 riders'],
 ])('describes rank %p as "%s"', async (ownRank, expectedText) => {
   await renderStudio(createStandings({ riderCount: 12, ownRank }));
 
