@@ -15,19 +15,19 @@ function getAverage(weeks, metric) {
   return values.length === 0 ? null : values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
-function listWeeksSinceFirstRide({ weeks, classCount }) {
+/** The week of the first ride is left out, since the member may have joined on its last day. */
+function listWeeksAfterFirstRide({ weeks, classCount }) {
   const hasEarlierRides = weeks.reduce((sum, week) => sum + week.classCount, 0) < classCount;
   if (hasEarlierRides) return weeks;
-  return classCount === 0 ? [] : weeks.slice(weeks.findIndex((week) => week.classCount > 0));
+  return classCount === 0 ? [] : weeks.slice(weeks.findIndex((week) => week.classCount > 0) + 1);
 }
 
 /**
  * Compares the later half of the last `weekCount` full weeks with the earlier half. The unfinished current week
- * and the weeks before the first ride are left out. Returns null when there is too little to compare.
+ * is left out. Returns null when there is too little to compare.
  */
 export function computeTrend(summary, metric, weekCount) {
-  const riddenWeeks = listWeeksSinceFirstRide(summary);
-  const fullWeeks = riddenWeeks.slice(0, -1).slice(-weekCount);
+  const fullWeeks = listWeeksAfterFirstRide(summary).slice(0, -1).slice(-weekCount);
   const comparedWeekCount = Math.floor(fullWeeks.length / 2);
   if (comparedWeekCount < MIN_COMPARED_WEEK_COUNT) return null;
 
@@ -39,7 +39,7 @@ export function computeTrend(summary, metric, weekCount) {
     average,
     earlierAverage,
     comparedWeekCount,
-    spanWeekCount: Math.min(weekCount, riddenWeeks.length),
+    spanWeekCount: Math.min(weekCount, fullWeeks.length + 1),
   };
 }
 

@@ -1,8 +1,13 @@
 import { createHistorySummary } from '../test/resultFactories';
 import { computeTrend, createWeekLabels, describeTrend, describeWeeks } from './weeklyTrend';
 
-const getTrend = (weeklyEnergies, { metric = 'energy', weekCount = 4, ...overrides } = {}) =>
-  computeTrend(createHistorySummary({ weeklyEnergies, ...overrides }), metric, weekCount);
+const FIRST_WEEK_ENERGY = 100;
+
+/** `laterEnergies` are those of the weeks after the first ride's, up to the current week. */
+function getTrend(laterEnergies, { metric = 'energy', weekCount = 4 } = {}) {
+  const weeklyEnergies = [FIRST_WEEK_ENERGY, ...laterEnergies];
+  return computeTrend(createHistorySummary({ weeklyEnergies }), metric, weekCount);
+}
 
 describe('computeTrend', () => {
   it('compares the later full weeks with the earlier ones', () => {
@@ -13,7 +18,7 @@ describe('computeTrend', () => {
     expect(getTrend([400, 400, 400, 400, 0]).percentChange).toBe(0);
   });
 
-  it('does not count the weeks before the first ride as growth', () => {
+  it('does not count the weeks up to the first ride as growth', () => {
     expect(getTrend([400, 400, 400, 400, 400], { weekCount: 52 })).toMatchObject({
       percentChange: 0,
       spanWeekCount: 5,
@@ -28,11 +33,14 @@ describe('computeTrend', () => {
     expect(getTrend([400, 400, 400, 0, 400], { metric: 'avgPowerW' }).percentChange).toBe(0);
   });
 
+  it('has no trend without rides', () => {
+    expect(computeTrend(createHistorySummary({ weeklyEnergies: [] }), 'energy', 4)).toBeNull();
+  });
+
   it.each([
-    ['no rides', []],
-    ['one ride', [400]],
+    ['one ride', []],
     ['three full weeks', [400, 400, 400, 400]],
-    ['no energy in the earlier weeks', [400, 0, 0, 400, 400, 400]],
+    ['no energy in the earlier weeks', [0, 0, 400, 400, 400]],
   ])('has no trend with %s', (_, weeklyEnergies) => {
     expect(getTrend(weeklyEnergies)).toBeNull();
   });

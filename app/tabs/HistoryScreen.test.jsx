@@ -95,7 +95,7 @@ describe('the list', () => {
 });
 
 describe('the weekly chart', () => {
-  const summary = { weeklyEnergies: [400, 400, 480, 520, 100] };
+  const summary = { weeklyEnergies: [200, 400, 400, 480, 520, 100] };
 
   it('shows the trend of full weeks', async () => {
     await renderHistory({ summary });
