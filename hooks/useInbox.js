@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { listNotifications, markNotificationsRead } from '../api/notifications';
 import { useDependencies } from '../context/DependenciesContext';
+import { invalidateClasses } from './classCache';
 import { queryKeys } from './queryKeys';
 import { useFocusedPolling } from './useFocusedPolling';
 import { useIsOffline } from './useIsOffline';
@@ -31,7 +32,11 @@ export function useMarkNotificationsRead() {
   const { apiClient, queryClient } = useDependencies();
   return useMutation({
     mutationFn: (notificationIds) => markNotificationsRead(apiClient, notificationIds),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.notifications }),
+    onSuccess: () => {
+      // A new entry reports a change of a class or booking, which no push may have announced.
+      invalidateClasses(queryClient);
+      return queryClient.invalidateQueries({ queryKey: queryKeys.notifications });
+    },
   });
 }
 

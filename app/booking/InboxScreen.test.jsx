@@ -1,6 +1,8 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
+import { classWeeksKey } from '../../hooks/classCache';
+import { queryKeys } from '../../hooks/queryKeys';
 import { createNotification, NOW } from '../../test/bookingFactories';
 import { renderScreen } from '../../test/renderScreen';
 import { InboxScreen } from './InboxScreen';
@@ -37,6 +39,17 @@ it('marks the unread entries as read, once', async () => {
   expect(api.getRequests('POST /me/notifications/read').map(({ body }) => body)).toEqual([
     { notificationIds: [unreadNotification.id] },
   ]);
+});
+
+it('marks the cached schedule stale after a new entry', async () => {
+  const notification = createNotification({ readAt: NOW });
+  const { queryClient } = await renderInbox([notification]);
+  queryClient.setQueryData(classWeeksKey, []);
+
+  notification.readAt = null;
+  await act(() => queryClient.invalidateQueries({ queryKey: queryKeys.notifications }));
+
+  await waitFor(() => expect(queryClient.getQueryState(classWeeksKey).isInvalidated).toBe(true));
 });
 
 it('keeps an entry highlighted after marking it as read', async () => {
