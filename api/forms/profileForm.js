@@ -1,20 +1,21 @@
 import { z } from 'zod';
 
+import { normalizeNumberText } from '../../utils/normalizeNumberText';
 import { convertWeight, convertWeightRange, convertWeightToKg, UNIT_LABELS } from '../../utils/units';
 import { birthYearSchema, maxHrSchema, weightKgSchema } from '../generated/schemas';
 import { displayNameField, fullNameField } from './fields';
 
 const INTEGER_PATTERN = /^\d+$/;
-const DECIMAL_PATTERN = /^\d+([.,]\d*)?$/;
+const DECIMAL_PATTERN = /^\d+(\.\d*)?$/;
 
-const parseNumber = (text) => (text === '' ? null : Number(text.replace(',', '.')));
+const parseNumber = (text) => (text === '' ? null : Number(text));
 
-/** Empty text is null. Other text must match `pattern` and lie within `min` and `max`. */
-function createOptionalNumberField({ pattern, min, max, message }) {
+/** Empty text is null. Other text, which may end in `unit`, must match `pattern` and lie within `min` and `max`. */
+function createOptionalNumberField({ pattern, unit, min, max, message }) {
   const isInRange = (value) => value >= min && value <= max;
   return z
     .string()
-    .trim()
+    .transform((text) => normalizeNumberText(text, unit))
     .refine((text) => text === '' || (pattern.test(text) && isInRange(parseNumber(text))), message)
     .transform(parseNumber);
 }
@@ -25,6 +26,7 @@ function createWeightField({ units, weightKg }) {
   const storedWeight = convertWeight(weightKg, units);
   return createOptionalNumberField({
     pattern: DECIMAL_PATTERN,
+    unit: UNIT_LABELS[units].weight,
     min: Math.min(range.min, storedWeight ?? range.min),
     max: Math.max(range.max, storedWeight ?? range.max),
     message: `Weight must be between ${range.min} and ${range.max} ${UNIT_LABELS[units].weight}.`,
@@ -42,6 +44,7 @@ function createBirthYearField({ latestBirthYear }) {
 
 const maxHrField = createOptionalNumberField({
   pattern: INTEGER_PATTERN,
+  unit: 'bpm',
   min: maxHrSchema.minValue,
   max: maxHrSchema.maxValue,
   message: `Max heart rate must be between ${maxHrSchema.minValue} and ${maxHrSchema.maxValue} bpm.`,

@@ -19,6 +19,11 @@ describe('weight', () => {
     ['72,5', 72.5],
     [' 72.5 ', 72.5],
     ['72.', 72],
+    ['68kg', 68],
+    ['68 KG', 68],
+    ['٧٢٫٥', 72.5],
+    ['۶۸', 68],
+    ['６８', 68],
     ['30', 30],
     ['250', 250],
     ['', null],
@@ -27,7 +32,7 @@ describe('weight', () => {
     expect(parseProfile({ weightKg: text }).values.weightKg).toBe(weightKg);
   });
 
-  it.each(['20', '29,9', '250.1', '-72', '7e1', '0x48', '72,5,1', 'heavy'])(
+  it.each(['20', '29,9', '250.1', '-72', '7e1', '0x48', '72,5,1', 'heavy', '150 lb', 'kg'])(
     'refuses %j with the range',
     (text) => {
       expect(parseProfile({ weightKg: text }).message).toBe('Weight must be between 30 and 250 kg.');
