@@ -56,3 +56,9 @@ it('returns to Sign-in when the server rejects the stored token', async () => {
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
+
+it('explains a sign-out that the server caused', async () => {
+  await launchApp({ storedMember: createMember(), routes: { 'GET /me': createErrorResponse(401) } });
+
+  expect(await screen.findByText('You were signed out')).toBeOnTheScreen();
+});
