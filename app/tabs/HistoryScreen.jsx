@@ -94,7 +94,7 @@ export function HistoryScreen({ navigation }) {
           ) : (
             <PendingSection
               isError={milestonesQuery.isError}
-              heights={[136]}
+              heights={[137]}
               label="milestones"
               onRetry={milestonesQuery.refetch}
             />
@@ -107,7 +107,7 @@ export function HistoryScreen({ navigation }) {
 
   function renderContentWithoutRows() {
     if (!summary) {
-      const heights = [290, 136, RESULT_CARD_HEIGHT, RESULT_CARD_HEIGHT];
+      const heights = [290, 137, RESULT_CARD_HEIGHT, RESULT_CARD_HEIGHT];
       return <PendingContent query={summaryQuery} heights={heights} label="history" onRetry={refresh} />;
     }
     if (!hasRides) {

@@ -71,7 +71,7 @@ export function RideHeader({ classSession }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs, paddingHorizontal: SPACING.xs },
   row: { flexDirection: 'row', justifyContent: 'space-between', columnGap: SPACING.sm },
-  figures: { marginBottom: SPACING.xs },
+  figures: { alignItems: 'flex-end', marginBottom: SPACING.xs },
   title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginRight: SPACING.lg },
   shrinking: { flexShrink: 1 },
   fixed: { flexShrink: 0 },
