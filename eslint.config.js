@@ -22,6 +22,14 @@ const boundaryZones = [
   },
 ];
 
+// Metro bundles every module that a package's root re-exports.
+const barrelImports = ['date-fns', 'date-fns-tz', '@expo/vector-icons', '@expo-google-fonts/inter'].map(
+  (name) => ({
+    name,
+    message: `Import from a subpath of ${name}, so that the bundle omits the rest.`,
+  }),
+);
+
 module.exports = defineConfig([
   globalIgnores([
     'server/',
@@ -52,6 +60,10 @@ module.exports = defineConfig([
         { basePath: __dirname, zones: [...layerZones, ...boundaryZones] },
       ],
     },
+  },
+  {
+    ignores: [...TEST_FILES, ...NODE_FILES],
+    rules: { 'no-restricted-imports': ['error', ...barrelImports] },
   },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   { files: NODE_FILES, languageOptions: { globals: globals.node } },

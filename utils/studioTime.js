@@ -1,7 +1,13 @@
 // An instant is an ISO 8601 string, a Date or milliseconds since the epoch. A day key is a calendar
 // date without a time zone, as 'yyyy-MM-dd'.
-import { addDays, differenceInCalendarDays, format, isEqual, parseISO, startOfISOWeek } from 'date-fns';
-import { formatInTimeZone, fromZonedTime, toZonedTime } from 'date-fns-tz';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isEqual } from 'date-fns/isEqual';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 const DAY_KEY_PATTERN = 'yyyy-MM-dd';
 const SHORT_DAY_PATTERN = 'EEE d MMM';
@@ -37,9 +43,10 @@ export function formatRelativeDayKey(dayKey, todayKey, pattern) {
 
 /** Returns functions that read and format instants in the studio's `timezone`, whatever the phone's is. */
 export function createStudioTime({ timezone, deviceTimezone, uses24HourClock }) {
-  // Patterns must not use the `z` tokens, which Hermes on iOS formats wrongly.
+  // Patterns must not use time-zone tokens, which would describe the phone's zone. `formatInTimeZone` adds only
+  // those tokens, and imports all of date-fns for them.
   const formatInstant = (instant, pattern) =>
-    formatInTimeZone(new Date(instant), resolveAlias(timezone), pattern);
+    format(toZonedTime(new Date(instant), resolveAlias(timezone)), pattern);
   const getDayKey = (instant) => formatInstant(instant, DAY_KEY_PATTERN);
   const formatTime = (instant) => formatInstant(instant, uses24HourClock ? 'HH:mm' : 'h:mm a');
   const formatDay = (instant, now, pattern) =>

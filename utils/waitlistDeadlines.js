@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 
 import { formatMinutes } from './format';
 import { addDaysToKey } from './studioTime';

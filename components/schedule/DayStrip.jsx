@@ -1,4 +1,5 @@
-import { getDay, parseISO } from 'date-fns';
+import { getDay } from 'date-fns/getDay';
+import { parseISO } from 'date-fns/parseISO';
 import { memo, useCallback, useMemo } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { CalendarContext, WeekCalendar } from 'react-native-calendars';
