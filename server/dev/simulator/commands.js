@@ -3,7 +3,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { REGULAR_MEMBER, TEST_LOGINS } from '../seed/people.js';
 
-export const USAGE = `Usage: npm run simulator -- COMMAND
+const USAGE = `Usage: npm run simulator -- COMMAND
   pause [SECONDS]   Stop the feed, until "resume" or for SECONDS
   resume            Continue the feed
   finish            Finish the live class now
