@@ -6,13 +6,13 @@ export const MILESTONE_THRESHOLDS = {
   energy: [10_000, 50_000, 100_000],
 };
 
-// Energy is summed as numeric, so that rides which add up to exactly a threshold reach it.
+// Energy is summed in whole steps of 0.1 kJ, so that rides which add up to exactly a threshold reach it.
 const EXPECTED_MILESTONES_SQL = `
   WITH rides AS (
     SELECT id, member_id, date, energy,
       has_bike_data AND NOT is_excluded_from_bests AS is_eligible,
       row_number() OVER history AS class_count,
-      sum(energy::numeric) OVER history AS total_energy,
+      sum(round(energy * 10)::integer) OVER history AS total_energy_steps,
       max(energy) FILTER (WHERE has_bike_data AND NOT is_excluded_from_bests) OVER earlier_of_type AS previous_best
     FROM session_results
     WHERE member_id = ANY($memberIds::uuid[])
@@ -29,7 +29,7 @@ const EXPECTED_MILESTONES_SQL = `
   UNION ALL
   SELECT member_id, id, date, 'energy', threshold
   FROM rides JOIN unnest($energy::integer[]) AS threshold
-    ON total_energy >= threshold AND total_energy - energy::numeric < threshold`;
+    ON total_energy_steps >= threshold * 10 AND total_energy_steps - round(energy * 10) < threshold * 10`;
 
 /** What stays the same about a milestone when a correction changes its energy or moves it to another ride. */
 function getMilestoneKey({ kind, memberId, threshold, resultId }) {
