@@ -36,9 +36,12 @@ export async function listClasses({ member, studioId = member.homeStudioId, from
     order: ['startAt', 'room', 'id'],
   });
   // An include would build the same few instructors again for every class.
-  const instructors = await Instructor.findAll({ where: { studioId }, raw: true });
+  const [instructors, entries] = await Promise.all([
+    Instructor.findAll({ where: { studioId }, raw: true }),
+    createScheduleEntries(classSessions, member.id),
+  ]);
   for (const classSession of classSessions) {
     classSession.instructor = instructors.find(({ id }) => id === classSession.instructorId);
   }
-  return createScheduleEntries(classSessions, member.id);
+  return entries;
 }
