@@ -75,6 +75,17 @@ test('Check In is absent 45 minutes before a class and works 25 minutes before',
   await expect(page.getByText("You're checked in")).toBeVisible();
 });
 
+test('a member checks in from the Live tab', async ({ member, createClass, openSchedule }) => {
+  await member.client.bookClass((await createClass({ startsInMinutes: 20 })).id);
+  const page = await openSchedule();
+  await page.getByRole('tab', { name: 'Live' }).click();
+
+  await getButton(page, 'Check In').click();
+  await getButton(page, 'Check in from my phone').click();
+
+  await expect(page.getByText('Starts in', { exact: true })).toBeVisible();
+});
+
 test('the QR code gives way to a confirmation when the desk scans it', async ({
   studio,
   member,

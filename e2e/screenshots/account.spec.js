@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns';
+import { Session } from '../../server/src/models/index.js';
 import {
   createTestBooking,
   createTestClass,
@@ -42,6 +43,14 @@ test('sign-in', async ({ openApp, backend }) => {
   await page.route(`${backend.apiUrl}/auth/login`, (route) => route.abort());
   await pressButton(page, 'Sign in');
   await captureWithText(page, "couldn't reach", 'sign-in-unreachable');
+});
+
+test('sign-in after a revoked session', async ({ openApp }) => {
+  const member = await createTestMember();
+  const page = await openApp({ member });
+  await Session.destroy({ where: { memberId: member.id } });
+  await page.reload();
+  await captureWithText(page, 'You were signed out', 'sign-in-revoked');
 });
 
 test('create account', async ({ openApp }) => {

@@ -53,6 +53,8 @@ test('Live without a class', async ({ openApp, studio }) => {
   await page.getByRole('tab', { name: 'History' }).click();
   await openLiveTab(page);
   await captureWithText(page, 'Check-in is open', 'live-next-booking');
+  await pressButton(page, 'Check In');
+  await captureWithText(page, 'Check in from my phone', 'live-check-in');
 });
 
 test('Live when the bookings fail to load', async ({ openApp, studio }) => {
