@@ -27,9 +27,6 @@ module.exports = {
   testTimeout: 180_000,
   // The default leaves one core idle, which on two cores is half of them.
   maxWorkers: '100%',
-  // Uncollected test contexts grow a worker past 1 GB, which takes longer to free than the 500 ms that Jest
-  // allows a worker to exit.
-  workerIdleMemoryLimit: '400MB',
   projects: [
     { ...sharedConfig, displayName: 'logic', preset: 'jest-expo/ios', testMatch: ['**/*.test.js'] },
     createComponentProject('ios'),
