@@ -2,7 +2,8 @@ import { memberSchema, studioListSchema } from './generated/schemas';
 
 /** The server caps the list. With `query` it has only the studios whose name or city contains that text. */
 export async function listStudios(apiClient, query) {
-  const { items } = await apiClient.get('/studios', { schema: studioListSchema, searchParams: { q: query } });
+  const searchParams = query ? { q: query } : undefined;
+  const { items } = await apiClient.get('/studios', { schema: studioListSchema, searchParams });
   return items;
 }
 
