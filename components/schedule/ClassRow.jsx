@@ -69,6 +69,8 @@ export function ClassRow({ classSession, now, onPress, onBook, isBookingPending,
     classSession;
   const startTime = useStudioTime().formatTime(startAt);
   const isNarrow = useIsNarrow();
+  // Between the time and the chip, a long name would wrap to one word per line. Class Detail shows it in full.
+  const lineLimit = isNarrow ? undefined : 2;
   const status = getClassStatus(classSession, now);
   const isInactive = status === 'started' || status === 'cancelled';
   const color = isInactive ? 'textSecondary' : 'text';
@@ -93,10 +95,15 @@ export function ClassRow({ classSession, now, onPress, onBook, isBookingPending,
         {isNarrow ? null : <StartTime classSession={classSession} color={color} />}
         <View style={styles.texts}>
           {isNarrow ? <StartTime classSession={classSession} color={color} isInline /> : null}
-          <AppText variant="rowTitle" color={color} style={status === 'cancelled' && styles.struckThrough}>
+          <AppText
+            variant="rowTitle"
+            color={color}
+            numberOfLines={lineLimit}
+            style={status === 'cancelled' && styles.struckThrough}
+          >
             {name}
           </AppText>
-          <AppText variant="footnote" color="textSecondary">
+          <AppText variant="footnote" color="textSecondary" numberOfLines={lineLimit}>
             {joinParts(instructor.name, room)}
           </AppText>
           <Occupancy classSession={classSession} isInactive={isInactive} note={note} />
